@@ -1,0 +1,2 @@
+export * from './priceSale';
+export * from './unitFare';

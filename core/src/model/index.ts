@@ -1,0 +1,7 @@
+export * from './configuration';
+export * from './device';
+export * from './fareMatrix';
+export * from './fields';
+export * from './limits';
+export * from './records';
+export * from './route';

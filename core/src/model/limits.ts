@@ -1,0 +1,21 @@
+/** Bounds shared by forms, importers and the API. Money is in minor units. */
+export const LIMITS = {
+  quantity: 50,
+  fare: 1_000_000_000,
+  amount: 50_000_000_000,
+  counter: 2_147_483_647,
+  routes: 5_000,
+  stagesPerRoute: 300,
+  groups: 500,
+  passes: 50_000,
+  routesPerPass: 200,
+  expenseTypes: 50,
+  radiusMinM: 20,
+  radiusMaxM: 2_000,
+  codeLength: 32,
+  nameLength: 200,
+  noteLength: 500,
+  templateLength: 500,
+  cutterBytes: 8,
+  recordsPerBatch: 1_000,
+} as const;

@@ -1,0 +1,4 @@
+export * from './cash';
+export * from './period';
+export * from './totals';
+export * from './tripFigures';

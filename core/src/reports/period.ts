@@ -1,0 +1,62 @@
+import type {Currency, Stop, Trip} from '../model';
+import {NO_TOTALS, addTotals, mergeByName} from './totals';
+import type {Totals} from './totals';
+import {addStageTally, stageRows} from './tripFigures';
+import type {StageRow, TripFigures} from './tripFigures';
+
+/** What the reports of a day, a week and a month need to know of a trip. */
+export interface TripSummary {
+  trip: Trip;
+  totals: Totals;
+  serials: TripFigures['serials'];
+  /** Only the stages where something happened. */
+  byStage: StageRow[];
+}
+
+/** Sales in one currency, over one trip or many. */
+export interface SalesReport {
+  currency: Currency;
+  totals: Totals;
+  byStage: StageRow[];
+  trips: TripSummary[];
+}
+
+export const summarizeTrip = (
+  trip: Trip,
+  stages: readonly Stop[],
+  figures: TripFigures,
+): TripSummary => ({
+  trip,
+  totals: figures.totals,
+  serials: figures.serials,
+  byStage: stageRows(trip, stages, figures).filter(
+    row => row.tickets + row.alighted > 0,
+  ),
+});
+
+/** Sums trips that share a currency. */
+export const salesReport = (
+  currency: Currency,
+  trips: TripSummary[],
+): SalesReport => ({
+  currency,
+  totals: trips.reduce((sum, {totals}) => addTotals(sum, totals), NO_TOTALS),
+  byStage: mergeByName(
+    trips.flatMap(summary => summary.byStage),
+    (a, b) => ({name: a.name, ...addStageTally(a, b)}),
+  ),
+  trips,
+});
+
+/** One report for each currency among the trips: amounts never add across currencies. */
+export const salesReports = (trips: TripSummary[]): SalesReport[] => {
+  const currencies = new Map(
+    trips.map(({trip}) => [trip.currency.code, trip.currency]),
+  );
+  return [...currencies.values()].map(currency =>
+    salesReport(
+      currency,
+      trips.filter(({trip}) => trip.currency.code === currency.code),
+    ),
+  );
+};
