@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const gpsReducer = createSlice({
+  name: 'gps',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const printerReducer = createSlice({
+  name: 'printer',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const walletReducer = createSlice({
+  name: 'wallet',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,3 @@
+// SKELETON: its owner replaces this file.
+export interface Expenses {}
+export const createExpenses = (..._parts: unknown[]): Expenses => ({});

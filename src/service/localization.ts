@@ -1,0 +1,3 @@
+// SKELETON: its owner replaces this file.
+export interface Localization {}
+export const createLocalization = (..._parts: unknown[]): Localization => ({});

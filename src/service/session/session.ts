@@ -1,0 +1,3 @@
+// SKELETON: its owner replaces this file.
+export interface Session {}
+export const createSession = (..._parts: unknown[]): Session => ({});

@@ -1,0 +1,88 @@
+import {Refusal} from '@farestub/core/refusal';
+import type {StoragePort} from '../ports';
+
+/** A storage key that knows the type of its JSON value. */
+export type Key<Value> = string & {readonly valueType?: Value};
+
+const KEYS_PER_CALL = 500;
+
+const chunks = <Item>(items: readonly Item[]): Item[][] =>
+  Array.from({length: Math.ceil(items.length / KEYS_PER_CALL)}, (_, index) =>
+    items.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
+  );
+
+/** `null` for a missing key. A failed or garbled read throws, so it can't pass for one. */
+export const readMany = async <Value>(
+  storage: StoragePort,
+  keys: readonly Key<Value>[],
+): Promise<(Value | null)[]> => {
+  try {
+    const values: (Value | null)[] = [];
+    for (const chunk of chunks(keys)) {
+      const found = await storage.getMany(chunk);
+      values.push(
+        ...chunk.map(key => JSON.parse(found[key] ?? 'null') as Value | null),
+      );
+    }
+    return values;
+  } catch (cause) {
+    throw new Refusal(
+      'storageUnreadable',
+      "The phone's storage could not be read",
+      {},
+      {cause},
+    );
+  }
+};
+
+/** One transaction. */
+export const writeAtomically = async (
+  storage: StoragePort,
+  entries: readonly [string, string][],
+): Promise<void> => {
+  try {
+    await storage.setMany(Object.fromEntries(entries));
+  } catch (cause) {
+    throw new Refusal(
+      'storageFull',
+      "Nothing was saved: the phone's storage is full or failing",
+      {},
+      {cause},
+    );
+  }
+};
+
+/** Several transactions, for records that nothing points at yet. */
+export const writeInParts = async (
+  storage: StoragePort,
+  entries: readonly [string, unknown][],
+): Promise<void> => {
+  for (const chunk of chunks(entries)) {
+    await writeAtomically(
+      storage,
+      chunk.map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+  }
+};
+
+/** Frees records that nothing points at any more. A failure only leaves them there. */
+export const sweep = async (
+  storage: StoragePort,
+  keys: readonly string[],
+): Promise<void> => {
+  for (const chunk of chunks(keys)) {
+    await storage.removeMany(chunk).catch(() => undefined);
+  }
+};
+
+export const assertFormat = (
+  stored: {format: number} | null | undefined,
+  known: number,
+): void => {
+  if (stored && stored.format !== known) {
+    throw new Refusal(
+      'storageNewer',
+      'A newer Farestub saved these records: update the app',
+    );
+  }
+};

@@ -1,0 +1,3 @@
+// SKELETON: its owner replaces this file.
+export interface Sync {}
+export const createSync = (..._parts: unknown[]): Sync => ({});

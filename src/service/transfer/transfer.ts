@@ -1,0 +1,3 @@
+// SKELETON: its owner replaces this file.
+export interface Transfer {}
+export const createTransfer = (..._parts: unknown[]): Transfer => ({});
