@@ -1,0 +1,3 @@
+export * from './fill';
+export * from './pairs';
+export * from './restage';
