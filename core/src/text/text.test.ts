@@ -1,0 +1,18 @@
+import {codeKey, createSearch} from '.';
+
+test('a code matches whatever its letter case, spaces or dashes', () => {
+  expect([' mp-00 12', 'MP–0012', 'ＭＰ００１２'].map(codeKey)).toEqual([
+    'MP0012',
+    'MP0012',
+    'MP0012',
+  ]);
+});
+
+test('a search needs every word, in any order, without accents', () => {
+  const search = createSearch(
+    ['Parañaque - Cubao', 'Pasay - Cubao'],
+    name => name,
+  );
+  expect(search(' cubao PARANA')).toEqual(['Parañaque - Cubao']);
+  expect(search('')).toHaveLength(2);
+});
