@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {LIMITS, text} from '../model';
 
 export const MAX_PAGE_SIZE = 200;
 
@@ -8,6 +9,12 @@ export const pageQuery = z.object({
   pageSize: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
+
+/** `search` keeps the rows that hold every word, whatever its case or accents. */
+export const searchQuery = pageQuery.extend({
+  search: text(LIMITS.nameLength).optional(),
+});
+export type SearchQuery = z.infer<typeof searchQuery>;
 
 export interface Page<Item> {
   items: Item[];

@@ -9,13 +9,14 @@ import {
   staffSchema,
   text,
 } from '../model';
+import {passwordField, tokenField} from './account';
 import {doneSchema, endpoint} from './endpoint';
 
 export const credentialsSchema = z.object({
   operatorCode: codeField,
   /** What the operator calls this person: a badge or payroll number. */
   staffId: codeField,
-  password: z.string().min(1).max(200),
+  password: passwordField,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -30,6 +31,11 @@ export const login = endpoint({
       id: deviceIdField,
       model: text(80),
       appVersion: text(32),
+      /**
+       * The device token that the phone holds for this operator. Signing in
+       * under a known id without it works, and the operator is told.
+       */
+      token: tokenField.optional(),
     }),
     /** The configuration that the phone holds, so that only changes come back. */
     held: z.object({operatorId: idField, configVersion: countField}).optional(),

@@ -1,0 +1,41 @@
+import {raw} from 'express';
+import type {Request, Response} from 'express';
+import {HttpError} from './errors';
+
+export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+type BodyReader = (request: Request, response: Response) => Promise<Buffer>;
+
+/** The limit holds for a compressed body as it unpacks, too. */
+export const createBodyReader = (
+  limit = DEFAULT_MAX_BODY_BYTES,
+): BodyReader => {
+  const read = raw({limit, type: () => true});
+  const tooLarge = (): HttpError =>
+    new HttpError(413, 'tooLarge', `The body is over ${limit / 1024} KiB`);
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      // Express would take in the whole upload before it refused.
+      if (Number(request.headers['content-length']) > limit) {
+        throw tooLarge();
+      }
+      read(request, response, (error?: Error & {status: number}) => {
+        if (!error) {
+          resolve(request.body ?? Buffer.alloc(0));
+        } else if (error.status === 413) {
+          reject(tooLarge());
+        } else {
+          const message = `The body cannot be read: ${error.message}`;
+          reject(new HttpError(400, 'malformed', message));
+        }
+      });
+    });
+};
+
+export const parseJson = (bytes: Buffer): unknown => {
+  try {
+    return JSON.parse(bytes.toString());
+  } catch {
+    throw new HttpError(400, 'malformed', 'The body is not valid JSON');
+  }
+};

@@ -1,0 +1,79 @@
+import type {
+  Endpoint,
+  RequestOf,
+  ResponseOf,
+} from '@farestub/core/api/endpoint';
+import type {Request, Response} from 'express';
+import type {z} from 'zod';
+import type {AnyCaller, CallerOf} from '../auth/caller';
+import {createBodyReader, parseJson} from './body';
+import {HttpError} from './errors';
+import {Streamed} from './streamed';
+
+const MAX_FIELD_ERRORS = 20;
+const NO_BODY = Buffer.alloc(0);
+
+export type Call<Definition extends Endpoint> = RequestOf<Definition> & {
+  caller: CallerOf<Definition>;
+  /** The body's bytes, for checking a signature. */
+  rawBody: Buffer;
+  /** For headers and the client's address. */
+  request: Request;
+};
+
+type Answer<Definition extends Endpoint> = ResponseOf<Definition> | Streamed;
+
+export interface Handler {
+  endpoint: Endpoint;
+  /** Runs once the caller is known to have access. */
+  serve(
+    request: Request,
+    response: Response,
+    caller: AnyCaller | null,
+  ): Promise<void>;
+}
+
+const validate = (schema: z.ZodType, value: unknown): unknown => {
+  const result = schema.safeParse(value);
+  if (result.success) {
+    return result.data;
+  }
+  const fields = result.error.issues
+    .slice(0, MAX_FIELD_ERRORS)
+    .map(({path, message}) => ({path: path.join('.'), message}));
+  const summary = [fields[0]?.path, fields[0]?.message].filter(Boolean);
+  throw new HttpError(400, 'invalid', summary.join(': '), {fields});
+};
+
+/** Joins an endpoint's definition to the function that answers it. */
+export const handle = <Definition extends Endpoint>(
+  endpoint: Definition,
+  answer: (
+    call: Call<Definition>,
+  ) => Answer<NoInfer<Definition>> | Promise<Answer<NoInfer<Definition>>>,
+): Handler => {
+  const {params, query, body} = endpoint;
+  const readBody = createBodyReader(endpoint.maxBodyBytes);
+  return {
+    endpoint,
+    async serve(request, response, caller) {
+      const rawBody = body ? await readBody(request, response) : NO_BODY;
+      const result = await answer({
+        params: params && validate(params, request.params),
+        query: query && validate(query, request.query),
+        body: body && validate(body, parseJson(rawBody)),
+        caller,
+        rawBody,
+        request,
+      } as unknown as Call<Definition>);
+      if (result instanceof Streamed) {
+        await result.send(response, endpoint.produces);
+      } else {
+        response.setHeader('Content-Type', 'application/json; charset=utf-8');
+        response.end(JSON.stringify(result));
+      }
+    },
+  };
+};
+
+export const DONE = {ok: true} as const;
