@@ -1,6 +1,7 @@
 import type {Trip} from '@farestub/core/model';
 import type {ServiceBase} from './base';
 import {endTrip, moveStage, resetStageLock, startTrip} from './ledger/trips';
+import {abandonWaiting} from './wallet/attempts';
 
 export type TripRequest = Pick<
   Trip,
@@ -15,6 +16,7 @@ export interface Trips {
   moveBackTo(order: number): Promise<void>;
   /** The caller has asked for the PIN. */
   resetLock(): Promise<void>;
+  /** Abandons the wallet payments that still wait. */
   end(): Promise<Trip>;
 }
 
@@ -35,5 +37,9 @@ export const createTrips = ({ledger, catalog}: ServiceBase): Trips => ({
   moveBackTo: order =>
     ledger.transact(tx => moveStage(tx, order, 'administrator')),
   resetLock: () => ledger.transact(resetStageLock),
-  end: () => ledger.transact(endTrip),
+  end: () =>
+    ledger.transact(async tx => {
+      await abandonWaiting(tx);
+      return endTrip(tx);
+    }),
 });

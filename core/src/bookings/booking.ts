@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {dayField, directionSchema, idField, orderField} from '../model';
-import {Refusal} from '../refusal';
+import {Refusal, isRefusal} from '../refusal';
 import type {RefusalDetails} from '../refusal';
 import {isLocked, stagesAhead} from '../stages';
 import type {Ride} from '../stages';
@@ -51,6 +51,9 @@ export const bookingRefusal = (
   code: keyof typeof REASONS,
   details?: RefusalDetails,
 ): Refusal => new Refusal(code, REASONS[code], details);
+
+export const isBookingRefusal = (error: unknown): error is Refusal =>
+  isRefusal(error) && error.code in REASONS;
 
 /** A trip that runs past midnight takes the bookings of both its days. */
 const isTravelDay = (day: string, {tripDay, today}: Boarding): boolean =>

@@ -84,6 +84,7 @@ export const readBooking = (shown: string): ShownBooking => {
   return {code, signed};
 };
 
+/** Throws at a forgery. `false` means that the key is not held, so nothing is known. */
 export const verifyBooking = (
   booking: SignedBooking,
   operator: Pick<OperatorProfile, 'id' | 'bookingKeys'>,
@@ -92,13 +93,13 @@ export const verifyBooking = (
     message: Uint8Array,
     signature: Uint8Array,
   ) => boolean,
-): void => {
+): boolean => {
   if (booking.operatorId !== operator.id) {
     throw bookingRefusal('bookingOtherOperator');
   }
   const key = operator.bookingKeys.find(({id}) => id === booking.keyId);
   if (!key) {
-    throw bookingRefusal('bookingKeyUnknown');
+    return false;
   }
   if (
     !SIGNATURE.test(booking.signature) ||
@@ -110,4 +111,5 @@ export const verifyBooking = (
   ) {
     throw bookingRefusal('bookingSignature');
   }
+  return true;
 };
