@@ -1,7 +1,32 @@
 import {createSlice} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
 
-export const syncReducer = createSlice({
+/** How many records wait or were refused is in the ledger's slice. */
+export interface SyncState {
+  /** What the phone says of its connection. Only an answer proves it. */
+  connected: boolean;
+  activity: 'idle' | 'uploading' | 'downloading';
+  /** When a round last ended well, since this launch. */
+  syncedAt: string | null;
+  /** The refusal code that ended the last round, if it failed. */
+  problem: string | null;
+}
+
+const initialState: SyncState = {
+  connected: true,
+  activity: 'idle',
+  syncedAt: null,
+  problem: null,
+};
+
+const syncSlice = createSlice({
   name: 'sync',
-  initialState: {},
-  reducers: {},
-}).reducer;
+  initialState,
+  reducers: {
+    syncChanged: (state, action: PayloadAction<Partial<SyncState>>) =>
+      void Object.assign(state, action.payload),
+  },
+});
+
+export const {syncChanged} = syncSlice.actions;
+export const syncReducer = syncSlice.reducer;

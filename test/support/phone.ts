@@ -179,18 +179,17 @@ export const readyPhone = async (setUp: SetUp = {}) => {
   const settings = testSettings(setUp.settings);
   const phone = createTestPhone(setUp);
   const app = await phone.launch();
-  await app.catalog.changeOwner(
-    {
-      mode: operatorId ? 'linked' : 'standalone',
-      operatorId,
-      apiUrl: null,
-      homeCurrency: settings.currency,
-    },
-    tx =>
-      tx.updateHead({
-        device: {...tx.head.device, printer},
-        staff: {id: 'ana', name: 'Ana Reyes', role: 'conductor', operatorId},
-      }),
+  await app.catalog.changeOwner({
+    mode: operatorId ? 'linked' : 'standalone',
+    operatorId,
+    apiUrl: null,
+    homeCurrency: settings.currency,
+  });
+  await app.ledger.transact(tx =>
+    tx.updateHead({
+      device: {...tx.head.device, printer},
+      staff: {id: 'ana', name: 'Ana Reyes', role: 'conductor', operatorId},
+    }),
   );
   await app.catalog.revise(() => ({fields: {settings}, routes, passes}));
   if (trip) {

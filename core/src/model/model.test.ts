@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   FareMatrix,
   LIMITS,
+  apiUrlField,
   cutterHexField,
   noteField,
   packedRouteSchema,
@@ -81,4 +82,21 @@ test('text keeps emoji, and refuses what a database cannot store', () => {
   expect(
     ['a\0b', 'a\uD83D'].map(typed => firstIssue(noteField, typed)[1]),
   ).toEqual(['textUnstorable', 'textUnstorable']);
+});
+
+test('a server address is read as people paste it, and a release takes only HTTPS', () => {
+  const field = apiUrlField(['https']);
+  const pasted = [' Bus.Example.com/ ', 'HTTPS://bus.example.com/portal/fleet'];
+  expect(pasted.map(typed => field.parse(typed))).toEqual([
+    'https://bus.example.com',
+    'https://bus.example.com',
+  ]);
+  expect(field.parse('portal.example.com/Api')).toBe(
+    'https://portal.example.com/Api',
+  );
+  expect(
+    ['', 'bus example', 'http://bus.example.com'].map(
+      typed => firstIssue(field, typed)[1],
+    ),
+  ).toEqual(['required', 'apiUrlInvalid', 'apiUrlInsecure']);
 });

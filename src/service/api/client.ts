@@ -15,6 +15,8 @@ export interface CallOptions {
   timeoutMs?: number;
   /** For a server that the phone is not linked to yet. */
   apiUrl?: string;
+  /** In place of the device token. */
+  token?: string;
 }
 
 export interface ApiClient {
@@ -35,7 +37,7 @@ export const tokenItem = (
   operatorId: string,
 ): string => `token.${kind}.${operatorId}`;
 
-const badAnswer = (): Refusal =>
+export const badAnswer = (): Refusal =>
   new Refusal('apiBadAnswer', 'The answer did not come from a Farestub server');
 
 const refusalOf = (error: object): Refusal => {
@@ -55,23 +57,19 @@ export const createApiClient = ({
   store,
   ledger,
 }: ServiceBase): ApiClient => {
-  const tokenFor = async (
+  const deviceToken = async (
     {access}: Endpoint,
     operatorId: string | null,
   ): Promise<string | null> =>
     access === 'public' || operatorId === null
       ? null
       : ports.secrets
-          .get(
-            tokenItem(
-              access.includes('device') ? 'device' : 'staff',
-              operatorId,
-            ),
-          )
+          .get(tokenItem('device', operatorId))
           .catch(refuseKeychain);
 
   return {
-    async call(definition, request, {timeoutMs = TIMEOUT_MS, apiUrl} = {}) {
+    async call(definition, request, options = {}) {
+      const {timeoutMs = TIMEOUT_MS, apiUrl} = options;
       const {device} = ledger.head();
       const baseUrl =
         apiUrl ?? (device.mode === 'linked' ? device.apiUrl : null);
@@ -81,7 +79,8 @@ export const createApiClient = ({
           'This phone is not linked to an operator',
         );
       }
-      const token = await tokenFor(definition, device.operatorId);
+      const token =
+        options.token ?? (await deviceToken(definition, device.operatorId));
       const pending = store.dispatch(
         farestubApi.endpoints.send.initiate(
           {...callOf(definition, request), baseUrl, token},

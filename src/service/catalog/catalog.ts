@@ -198,11 +198,11 @@ export const openCatalog = async (
         );
         await ledger.transact(async tx => {
           assertNoOpenTrip(tx);
+          await alongside?.(tx);
           tx.updateHead({
             device: {...tx.head.device, ...ownership},
             staff: null,
           });
-          await alongside?.(tx);
         });
         publish(next);
       }),

@@ -30,6 +30,8 @@ export interface Head {
   device: Device;
   /** Who is signed in. */
   staff: Staff | null;
+  /** They may finish the open trip, and are then signed out. */
+  staffDismissed: boolean;
   nextSerial: number;
   openTripId: string | null;
   /** Wall time at this commit, and the latest ever seen. */

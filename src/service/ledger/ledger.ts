@@ -39,6 +39,7 @@ const firstHead = async ({device, crypto}: Ports): Promise<Head> => {
       printer: null,
     },
     staff: null,
+    staffDismissed: false,
     nextSerial: 1,
     openTripId: null,
     committedMs: 0,

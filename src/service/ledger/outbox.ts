@@ -24,11 +24,14 @@ export interface OutgoingBatch {
 export interface Outbox {
   /** Changes nothing: the entries stay queued until `settle`. */
   nextBatch(operatorId: string, limit: number): Promise<OutgoingBatch>;
-  /** Accepted records leave, refused ones are set aside, and unanswered ones go to the back. */
+  /**
+   * Accepted records leave, refused ones are set aside, and unanswered ones go
+   * to the back. Resolves to how many were unanswered.
+   */
   settle(
     batch: OutgoingBatch,
     answer: Pick<SyncResponse, 'accepted' | 'refused'>,
-  ): Promise<void>;
+  ): Promise<number>;
   /** The oldest refused records, with their reasons. */
   refused(operatorId: string, limit: number): Promise<QueueEntry[]>;
   /** Queues the oldest refused records again. */
@@ -94,7 +97,7 @@ export const createOutbox = (storage: StoragePort, writer: Writer): Outbox => {
       writer.transact(async tx => {
         const queue: QueueName = `outbox:${operatorId}`;
         if (count === 0 || spanOf(tx.head, queue).first !== first) {
-          return;
+          return 0;
         }
         const accepted = new Set(
           RECORD_KINDS.flatMap(kind =>
@@ -111,6 +114,7 @@ export const createOutbox = (storage: StoragePort, writer: Writer): Outbox => {
         );
         const acceptedByTrip = new Map<string, number>();
         dropFront(tx, queue, count);
+        const lengthBefore = queueLength(tx.head, queue);
         for (const {entry, rev} of sent) {
           const name = revisionName(entry.kind, entry.id, rev);
           const reason = reasons.get(name);
@@ -130,6 +134,7 @@ export const createOutbox = (storage: StoragePort, writer: Writer): Outbox => {
         for (const [tripId, settled] of acceptedByTrip) {
           await countUnsynced(tx, tripId, -settled);
         }
+        return queueLength(tx.head, queue) - lengthBefore;
       }),
 
     refused: (operatorId, limit) => front(`refused:${operatorId}`, limit),

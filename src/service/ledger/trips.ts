@@ -127,7 +127,10 @@ export const endTrip = async (tx: Transaction): Promise<Trip> => {
     status: 'closed',
     endedAt: tx.now,
   });
-  tx.updateHead({openTripId: null});
+  tx.updateHead({
+    openTripId: null,
+    staff: tx.head.staffDismissed ? null : tx.head.staff,
+  });
   tx.discard(keys.tariff(trip.id));
   await fileUnderDay(tx, trip.id);
   return trip;

@@ -1,0 +1,76 @@
+import type {ResponseOf} from '@farestub/core/api/endpoint';
+import {login, logout} from '@farestub/core/api/phone';
+import type {Credentials} from '@farestub/core/api/phone';
+import {isRefusal} from '@farestub/core/refusal';
+import {badAnswer, tokenItem} from '../api/client';
+import type {ApiClient} from '../api/client';
+import type {ServiceBase} from '../base';
+import {refuseKeychain} from '../storage/keychain';
+
+export type SignedIn = ResponseOf<typeof login> & {operatorId: string};
+
+/** The server's side of signing in, and the tokens that it gives. */
+export interface Accounts {
+  logIn(apiUrl: string, credentials: Credentials): Promise<SignedIn>;
+  /** Ends the staff session if the server can be reached. Otherwise it expires by itself. */
+  logOut(operatorId: string): Promise<void>;
+}
+
+export const createAccounts = (
+  {ports, ledger, catalog}: ServiceBase,
+  api: ApiClient,
+): Accounts => {
+  const {secrets} = ports;
+  // A large network may never arrive within the timeout, so a second try leaves it to sync.
+  let deferConfig = false;
+
+  return {
+    async logIn(apiUrl, credentials) {
+      const {device} = ledger.head();
+      // A token goes only to the server that gave it.
+      const heldFor = device.apiUrl === apiUrl ? device.operatorId : null;
+      const token =
+        heldFor &&
+        (await secrets.get(tokenItem('device', heldFor)).catch(refuseKeychain));
+      const {model, appVersion} = ports.device;
+      const body = {
+        ...credentials,
+        device: {id: device.id, model, appVersion, token: token ?? undefined},
+        held:
+          heldFor === null
+            ? undefined
+            : {
+                operatorId: heldFor,
+                configVersion: catalog.edition().configVersion,
+              },
+        deferConfig,
+      };
+      const answer = await api
+        .call(login, {body}, {apiUrl})
+        .catch((error: unknown) => {
+          deferConfig ||= isRefusal(error, 'apiTimeout');
+          throw error;
+        });
+      const {operatorId} = answer.staff;
+      if (operatorId === null) {
+        throw badAnswer();
+      }
+      await secrets
+        .set(tokenItem('device', operatorId), answer.deviceToken)
+        .catch(refuseKeychain);
+      await secrets
+        .set(tokenItem('staff', operatorId), answer.token)
+        .catch(refuseKeychain);
+      return {...answer, operatorId};
+    },
+
+    async logOut(operatorId) {
+      const item = tokenItem('staff', operatorId);
+      const token = await secrets.get(item).catch(refuseKeychain);
+      if (token !== null) {
+        await secrets.remove(item).catch(refuseKeychain);
+        api.call(logout, {}, {token}).catch(() => undefined);
+      }
+    },
+  };
+};
