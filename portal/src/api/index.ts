@@ -1,0 +1,3 @@
+export * from './failure';
+export * from './hooks';
+export * from './newId';

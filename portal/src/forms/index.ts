@@ -1,0 +1,4 @@
+export * from './AmountInput';
+export * from './FormModal';
+export * from './useSchemaForm';
+export * from './PasswordField';

@@ -1,0 +1,3 @@
+export * from './useFormat';
+export * from './usePeriod';
+export * from './useUrlParams';
