@@ -8,6 +8,8 @@ export const FLAG_KINDS = [
   'fareMismatch',
   'localEdit',
   'clockSkew',
+  'deviceRelinked',
+  'bookingUnknown',
   'bookingCancelled',
   'bookingUsedTwice',
   'moneyWithoutTicket',

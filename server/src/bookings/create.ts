@@ -1,0 +1,90 @@
+import type {NewBooking} from '@farestub/core/api/bookings';
+import {newBookingCode} from '@farestub/core/bookings';
+import {Refusal} from '@farestub/core/refusal';
+import {toInstant} from '@farestub/core/time';
+import {and, eq} from 'drizzle-orm';
+import {randomBytes} from 'node:crypto';
+import {searchTextOf} from '../db/paging';
+import type {Deps} from '../deps';
+import {HttpError, taken} from '../http/errors';
+import {currentRoute} from '../network/history';
+import {signRide} from './keys';
+import {bookings} from './schema';
+import type {BookingRow} from './schema';
+import {operatorToday} from './today';
+
+const RIDE_FIELDS = ['routeId', 'fromOrder', 'toOrder', 'travelDate'] as const;
+
+const madeBefore = async (
+  {db}: Deps,
+  operatorId: string,
+  wanted: NewBooking,
+): Promise<BookingRow | undefined> => {
+  if (wanted.requestId === undefined) {
+    return undefined;
+  }
+  const [booking] = await db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.operatorId, operatorId),
+        eq(bookings.requestId, wanted.requestId),
+      ),
+    );
+  if (booking && RIDE_FIELDS.some(name => booking[name] !== wanted[name])) {
+    throw taken(
+      'requestIdTaken',
+      'requestId',
+      'This request id belongs to a different booking',
+    );
+  }
+  return booking;
+};
+
+export const makeBooking = async (
+  deps: Deps,
+  operatorId: string,
+  wanted: NewBooking,
+): Promise<BookingRow> => {
+  const earlier = await madeBefore(deps, operatorId, wanted);
+  if (earlier) {
+    return earlier;
+  }
+  const {db, clock} = deps;
+  const {passengerName = '', requestId, email: _email, ...ride} = wanted;
+  const {route} = (await currentRoute(db, operatorId, ride.routeId)) ?? {};
+  if (!route) {
+    throw new HttpError(404, 'notFound', 'No such route');
+  }
+  const from = route.stages[ride.fromOrder - 1];
+  const to = route.stages[ride.toOrder - 1];
+  if (!from || !to) {
+    throw new Refusal(
+      'stopMissing',
+      `Route ${route.code} has ${route.stages.length} stops`,
+    );
+  }
+  if (ride.travelDate < (await operatorToday(db, operatorId, clock.now()))) {
+    throw new Refusal('travelDatePast', 'The travel date has passed');
+  }
+  const code = newBookingCode(randomBytes);
+  const [booking] = await db
+    .insert(bookings)
+    .values({
+      ...(await signRide(db, operatorId, {...ride, code})),
+      status: 'valid',
+      routeCode: route.code,
+      routeName: route.name,
+      fromName: from.name,
+      toName: to.name,
+      passengerName,
+      searchText: searchTextOf(code, passengerName),
+      requestId,
+      createdAt: toInstant(clock.now()),
+    })
+    .onConflictDoNothing()
+    .returning();
+  // Either the code was taken, or the same request has just been answered.
+  return booking ?? makeBooking(deps, operatorId, wanted);
+};

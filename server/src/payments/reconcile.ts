@@ -1,0 +1,180 @@
+import {RECEIPT_OUTCOMES} from '@farestub/core/api/payments';
+import type {Payment} from '@farestub/core/model';
+import {toInstant} from '@farestub/core/time';
+import {and, eq, inArray, lte, or} from 'drizzle-orm';
+import {reconcileBookings} from '../bookings/store';
+import type {Queryable} from '../db/connect';
+import {trips} from '../reports/schema';
+import {walletAttempts} from '../sync/schema';
+import type {PaymentRecords} from '../sync/types';
+import {applyChecks} from './checks';
+import {judgePayment} from './judge';
+import {groupByRef, lockReferences, ticketsReferringTo} from './references';
+import {payments, receipts, ticketReferences} from './schema';
+
+export const paymentOfReceipt = and(
+  eq(payments.operatorId, receipts.operatorId),
+  eq(payments.ref, receipts.ref),
+);
+
+const tripOfPayment = and(
+  eq(trips.id, payments.tripId),
+  eq(trips.deviceKey, payments.deviceKey),
+);
+
+/** Brings outcomes and flags into line with the facts. The caller has locked the references. */
+export const reconcilePayments = async (
+  tx: Queryable,
+  operatorId: string,
+  refs: string[],
+): Promise<void> => {
+  if (refs.length === 0) {
+    return;
+  }
+  const requestsOf = groupByRef(
+    await tx
+      .select({
+        ref: payments.ref,
+        amount: payments.amount,
+        currency: payments.currency,
+        deviceKey: payments.deviceKey,
+        deviceId: payments.deviceId,
+        tripId: payments.tripId,
+        attemptStatus: walletAttempts.status,
+        tripStatus: trips.status,
+      })
+      .from(payments)
+      .leftJoin(
+        walletAttempts,
+        and(
+          eq(walletAttempts.id, payments.ref),
+          eq(walletAttempts.deviceKey, payments.deviceKey),
+        ),
+      )
+      .leftJoin(trips, tripOfPayment)
+      .where(
+        and(eq(payments.operatorId, operatorId), inArray(payments.ref, refs)),
+      ),
+  );
+  const receiptsOf = groupByRef(
+    await tx
+      .select()
+      .from(receipts)
+      .where(
+        and(
+          eq(receipts.operatorId, operatorId),
+          inArray(receipts.ref, refs),
+          // Money that nobody asked for is judged once: thousands can share an empty reference.
+          or(
+            inArray(
+              receipts.ref,
+              refs.filter(ref => requestsOf(ref).length > 0),
+            ),
+            eq(receipts.outcome, 'awaitingTicket'),
+          ),
+        ),
+      )
+      .orderBy(receipts.id),
+  );
+  const ticketsOf = await ticketsReferringTo(tx, operatorId, 'ewallet', refs);
+
+  const verdicts = refs.map(ref =>
+    judgePayment({
+      request: requestsOf(ref)[0],
+      receipts: receiptsOf(ref),
+      tickets: ticketsOf(ref),
+    }),
+  );
+  const changed = verdicts
+    .flatMap(verdict => verdict.outcomes)
+    .filter(({receipt, outcome}) => receipt.outcome !== outcome);
+  for (const outcome of RECEIPT_OUTCOMES) {
+    const ids = changed
+      .filter(change => change.outcome === outcome)
+      .map(({receipt}) => receipt.id);
+    if (ids.length > 0) {
+      await tx.update(receipts).set({outcome}).where(inArray(receipts.id, ids));
+    }
+  }
+  await applyChecks(
+    tx,
+    operatorId,
+    verdicts.flatMap(verdict => verdict.checks),
+  );
+};
+
+/** Runs in a sync batch's transaction, after its rows are written. */
+export const reconcileBatch = async (
+  tx: Queryable,
+  {operatorId, deviceKey, tickets, walletAttempts: attempts}: PaymentRecords,
+): Promise<void> => {
+  const refsOf = (payment: Payment): string[] =>
+    tickets.flatMap(ticket =>
+      ticket.payment === payment ? [ticket.paymentRef ?? ''] : [],
+    );
+  const refs = [
+    ...new Set([...refsOf('ewallet'), ...attempts.map(({id}) => id)]),
+  ];
+  const codes = [...new Set(refsOf('prebooked'))];
+  if (tickets.length > 0) {
+    await tx
+      .insert(ticketReferences)
+      .values(
+        tickets.map(({paymentRef, serial}) => ({
+          operatorId,
+          ref: paymentRef ?? '',
+          deviceKey,
+          serial,
+        })),
+      )
+      .onConflictDoNothing();
+  }
+  await lockReferences(tx, operatorId, [...refs, ...codes]);
+  await reconcilePayments(tx, operatorId, refs);
+  await reconcileBookings(tx, operatorId, codes);
+};
+
+/** How long a phone has to send the ticket for money that has come. */
+const TICKET_GRACE_MS = 15 * 60_000;
+const REVIEWED_AT_ONCE = 1_000;
+
+/**
+ * Looks again at money whose phone has stayed silent or whose trip has closed.
+ * It runs before flags or payments are read, so no process needs a timer.
+ */
+export const reviewUnticketedMoney = async (
+  db: Queryable,
+  operatorId: string,
+  nowMs: number,
+): Promise<void> => {
+  const isOwn = eq(receipts.operatorId, operatorId);
+  const isOverdue = and(
+    eq(receipts.outcome, 'awaitingTicket'),
+    lte(receipts.receivedAt, toInstant(nowMs - TICKET_GRACE_MS)),
+  );
+  const due = await db
+    .select({ref: payments.ref})
+    .from(receipts)
+    .innerJoin(payments, paymentOfReceipt)
+    .leftJoin(trips, tripOfPayment)
+    .where(
+      and(
+        isOwn,
+        inArray(receipts.outcome, ['awaitingTicket', 'noTicket']),
+        or(isOverdue, eq(trips.status, 'closed')),
+      ),
+    )
+    .orderBy(receipts.outcome)
+    .limit(REVIEWED_AT_ONCE);
+  const refs = due.map(({ref}) => ref);
+  if (refs.length > 0) {
+    await db.transaction(async tx => {
+      await lockReferences(tx, operatorId, refs);
+      await tx
+        .update(receipts)
+        .set({overdue: true})
+        .where(and(isOwn, inArray(receipts.ref, refs), isOverdue));
+      await reconcilePayments(tx, operatorId, refs);
+    });
+  }
+};
