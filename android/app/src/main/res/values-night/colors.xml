@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0B1320</color>
+    <color name="mark">#60A5FA</color>
+</resources>
