@@ -1,0 +1,10 @@
+import {Linking} from 'react-native';
+import {getModel, getUniqueId, getVersion} from 'react-native-device-info';
+import type {DevicePort} from '../service/ports';
+
+export const createDevice = (): DevicePort => ({
+  hardwareId: getUniqueId,
+  model: getModel(),
+  appVersion: getVersion(),
+  openSettings: () => Linking.openSettings(),
+});
