@@ -6,7 +6,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type {DocumentPickerResponse} from '@react-native-documents/picker';
-import {Dirs, FileSystem, Util} from 'react-native-file-access';
+import {Dirs, FileSystem} from 'react-native-file-access';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import type {FilesPort, PickedFile} from '../service/ports';
 
@@ -61,8 +61,9 @@ const open = async ({
     async close() {
       const copy = await copying?.catch(() => undefined);
       copying = undefined;
+      // Each copy has a folder of its own.
       if (copy) {
-        await FileSystem.unlink(Util.dirname(copy.uri));
+        await FileSystem.unlink(copy.uri.slice(0, copy.uri.lastIndexOf('/')));
       }
     },
   };
