@@ -3,10 +3,9 @@ import type {PayloadAction} from '@reduxjs/toolkit';
 import type {SavedPayment} from '../service/wallet/attempts';
 import {ledgerChanged} from './ledgerSlice';
 
-/** A `reason` is a refusal's code. */
 export type Progress =
   | {phase: 'preparing'}
-  | {phase: 'unavailable'; reason: string}
+  | {phase: 'unavailable'; error: unknown}
   | {
       phase: 'waiting';
       /** By the monotonic clock. */
@@ -16,7 +15,7 @@ export type Progress =
   /** Whether the passenger paid is unknown. */
   | {phase: 'timedOut'}
   /** The money came, but its ticket could not be saved. */
-  | {phase: 'unissued'; reason: string};
+  | {phase: 'unissued'; error: unknown};
 
 export interface WaitingPayment extends SavedPayment {
   progress: Progress;

@@ -1,7 +1,7 @@
 import type {NewBooking} from '@farestub/core/api/bookings';
 import {newBookingCode} from '@farestub/core/bookings';
 import {Refusal} from '@farestub/core/refusal';
-import {toInstant} from '@farestub/core/time';
+import {shiftDay, toInstant} from '@farestub/core/time';
 import {and, eq} from 'drizzle-orm';
 import {randomBytes} from 'node:crypto';
 import {searchTextOf} from '../db/paging';
@@ -65,7 +65,9 @@ export const makeBooking = async (
       `Route ${route.code} has ${route.stages.length} stops`,
     );
   }
-  if (ride.travelDate < (await operatorToday(db, operatorId, clock.now()))) {
+  // Yesterday's last trips may still be running.
+  const today = await operatorToday(db, operatorId, clock.now());
+  if (ride.travelDate < shiftDay(today, -1)) {
     throw new Refusal('travelDatePast', 'The travel date has passed');
   }
   const code = newBookingCode(randomBytes);

@@ -11,7 +11,6 @@ import type {Boarding, BookedRide, ShownBooking} from '@farestub/core/bookings';
 import type {OperatorProfile, Ticket} from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
 import type {ApiClient} from '../api/client';
-import {watchConnection} from '../api/connection';
 import type {ServiceBase} from '../base';
 import {keys} from '../ledger/layout';
 import type {Selling} from '../selling';
@@ -32,12 +31,10 @@ const noOpenTrip = (): never => {
 };
 
 export const createBookings = (
-  base: ServiceBase,
+  {ports, store, ledger, catalog}: ServiceBase,
   api: ApiClient,
   selling: Selling,
 ): Bookings => {
-  const {ports, ledger, catalog} = base;
-  const isConnected = watchConnection(base);
   const turns = new Mutex();
 
   /** `null` when the server gives no verdict on the booking itself. */
@@ -46,7 +43,7 @@ export const createBookings = (
     bus: Boarding,
     timeoutMs?: number,
   ): Promise<BookedRide | null> => {
-    if (!isConnected()) {
+    if (!store.getState().sync.connected) {
       return null;
     }
     const body = {...bus, nextSerial: ledger.head().nextSerial};

@@ -12,7 +12,6 @@ import {
 } from '../../redux/walletSlice';
 import type {Progress, WaitingPayment} from '../../redux/walletSlice';
 import type {ApiClient} from '../api/client';
-import {watchConnection} from '../api/connection';
 import type {ServiceBase} from '../base';
 import {newCode} from '../ids';
 import {keys} from '../ledger/layout';
@@ -42,16 +41,11 @@ export interface Wallet {
   abandon(ref: string): Promise<void>;
 }
 
-const reasonOf = (error: unknown): string =>
-  isRefusal(error) ? error.code : 'unexpected';
-
 export const createWallet = (
-  base: ServiceBase,
+  {ports, store, ledger, catalog, onStop}: ServiceBase,
   api: ApiClient,
   selling: Selling,
 ): Wallet => {
-  const {ports, store, ledger, catalog} = base;
-  const isConnected = watchConnection(base);
   const polls = new Map<string, Cancel>();
 
   const report = (ref: string, progress: Progress): void => {
@@ -86,7 +80,7 @@ export const createWallet = (
     } catch (error) {
       // A second answer for one payment finds its ticket already there.
       if (!isRefusal(error, 'paymentUsed')) {
-        report(payment.ref, {phase: 'unissued', reason: reasonOf(error)});
+        report(payment.ref, {phase: 'unissued', error});
       }
     }
   };
@@ -117,7 +111,7 @@ export const createWallet = (
       store.dispatch(paymentChanged({ref, qr}));
       poll(payment);
     } catch (error) {
-      report(ref, {phase: 'unavailable', reason: reasonOf(error)});
+      report(ref, {phase: 'unavailable', error});
     }
   };
 
@@ -133,7 +127,7 @@ export const createWallet = (
         'E-wallets need a phone that is linked to an operator',
       );
     }
-    if (!isConnected()) {
+    if (!store.getState().sync.connected) {
       throw new Refusal('walletOffline', 'E-wallet unavailable offline');
     }
     if (!catalog.edition().operator?.walletAvailable) {
@@ -152,8 +146,8 @@ export const createWallet = (
     }
   };
 
-  base.onStop(() => polls.forEach(stop => stop()));
-  base.onStop(
+  onStop(() => polls.forEach(stop => stop()));
+  onStop(
     store.subscribe(() =>
       polls.forEach((stop, ref) => {
         if (!waiting(ref)) {
