@@ -1,0 +1,100 @@
+import {isNoFare, looksLikeAmount} from '../amounts';
+import {cellAt, filledCells, filledWidth, isNumber, isTotalRow} from '../cells';
+import {TITLE_ROWS, skipRow} from '../columns';
+import {checkName, checkStageCount} from '../drafts';
+import type {Report} from '../report';
+import type {Row} from '../types';
+import {SAMPLE, mostlyAmounts} from './grid';
+import type {Grid} from './grid';
+
+/** A chart with no header: each row names its stop on the diagonal. */
+export interface Triangle {
+  body: Row[];
+  /** The column of the first name. */
+  left: number;
+  notes: Row[];
+}
+
+const isName = (cell: string): boolean => !isNoFare(cell) && !isNumber(cell);
+
+/** Where each row is a name and then one more fare, moves the names to the diagonal. */
+const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
+  const isStep = (row: Row, index: number): boolean =>
+    filledWidth(row.cells) === left + index + 1 &&
+    isName(cellAt(row, left)) &&
+    (index === 0 || looksLikeAmount(cellAt(row, left + index)));
+  if (rows.length < 3 || !rows.slice(0, 3).every(isStep)) {
+    return rows;
+  }
+  return rows.map((row, index) => {
+    if (filledCells(row).length === 1) {
+      return row;
+    }
+    const cells = row.cells.filter((_, column) => column !== left);
+    cells.splice(left + index, 0, cellAt(row, left));
+    return {number: row.number, cells};
+  });
+};
+
+const triangleFrom = (written: Row[]): Triangle | null => {
+  const left = written[0]?.cells.findIndex(cell => !isNoFare(cell)) ?? 0;
+  const rows = withNamesOnDiagonal(written, left);
+  const isNamed = (row: Row, index: number): boolean =>
+    isName(cellAt(row, left + index));
+  const end = rows
+    .map(
+      (row, index) =>
+        isNamed(row, index) ||
+        (filledCells(row).length > 1 && !isTotalRow(row)),
+    )
+    .lastIndexOf(true);
+  const body = rows.slice(0, end + 1);
+  const sample = body.slice(0, SAMPLE);
+  const fares = sample.map((row, index) =>
+    row.cells
+      .slice(left, left + SAMPLE)
+      .filter((_, column) => column !== index),
+  );
+  const firstStopFares = fares.flatMap((cells, index) =>
+    index === 0 ? cells : cells.slice(0, 1),
+  );
+  const isTriangle =
+    body.length > 1 &&
+    sample.filter(isNamed).length >= sample.length * 0.75 &&
+    firstStopFares.some(looksLikeAmount) &&
+    mostlyAmounts(fares.flat());
+  return isTriangle ? {body, left, notes: rows.slice(end + 1)} : null;
+};
+
+export const findTriangle = (rows: readonly Row[]): Triangle | null => {
+  for (let start = 0; start < Math.min(TITLE_ROWS, rows.length); start++) {
+    if (triangleFrom(rows.slice(start, start + SAMPLE))) {
+      return triangleFrom(rows.slice(start));
+    }
+  }
+  return null;
+};
+
+export const triangleGrid = (
+  {body, left, notes}: Triangle,
+  title: string,
+  report: Report,
+): Grid | null => {
+  if (!checkStageCount(body.length, title, body[0]?.number, report.error)) {
+    return null;
+  }
+  notes.forEach(row => skipRow(row, report));
+  for (const row of body) {
+    const value = row.cells.slice(left + body.length).find(isNumber);
+    if (value) {
+      report.error('fareWithoutStop', {value}, row.number);
+    }
+  }
+  return {
+    names: body.map((row, index) =>
+      checkName(cellAt(row, left + index), row.number, report),
+    ),
+    rows: body.map((row, index) => ({row, order: index + 1})),
+    columns: body.map((_, index) => ({column: left + index, order: index + 1})),
+  };
+};

@@ -1,0 +1,81 @@
+import type {Currency} from '../model';
+import {filledCells} from './cells';
+import {readGrid, withoutEmptyColumns} from './chart/grid';
+import type {Grid} from './chart/grid';
+import {findHeadedChart, headedGrid} from './chart/headed';
+import {findTriangle, triangleGrid} from './chart/triangle';
+import {knownColumns, possibleHeaders} from './columns';
+import type {Header} from './columns';
+import type {Draft} from './drafts';
+import {missingPairColumns, readFarePairs} from './farePairs';
+import {isNameList, readNameList} from './nameList';
+import type {Report} from './report';
+import {readStopList} from './stopList';
+import type {Table} from './types';
+
+export interface Layout {
+  /** Any column of text passes for a list of names, a sheet of notes too. */
+  isGuess: boolean;
+  read: (report: Report) => Draft[];
+}
+
+/** Tells what a table holds, trying the layouts with the surest signs first. */
+export const layoutOf = (table: Table, currency: Currency): Layout | null => {
+  const sure = (read: Layout['read']): Layout => ({isGuess: false, read});
+  const pairs = (header: Header): Layout =>
+    sure(report => readFarePairs(table, header, currency, report));
+  const list = (header: Header): Layout =>
+    sure(report => readStopList(table, header, report));
+  const chart = (gridOf: (report: Report) => Grid | null): Layout =>
+    sure(report => {
+      const grid = gridOf(report);
+      return grid ? [readGrid(grid, table.title, currency, report)] : [];
+    });
+
+  const headers = possibleHeaders(table);
+  const pairsLacking = (count: number): Header | undefined =>
+    headers.find(header => missingPairColumns(header).length === count);
+  const wholePairs = pairsLacking(0);
+  if (wholePairs) {
+    return pairs(wholePairs);
+  }
+  const rows = withoutEmptyColumns(table.rows);
+  const headed = findHeadedChart(rows);
+  if (headed) {
+    return chart(report => headedGrid(headed, table.title, report));
+  }
+  const stopHeaders = headers.filter(({columns}) => columns.stop !== undefined);
+  const stops = stopHeaders.find(({row}) => filledCells(row).length > 1);
+  if (stops && knownColumns(stops) > 1) {
+    return list(stops);
+  }
+  const partPairs = pairsLacking(1);
+  if (partPairs) {
+    return pairs(partPairs);
+  }
+  const triangle = findTriangle(rows);
+  if (triangle) {
+    return chart(report => triangleGrid(triangle, table.title, report));
+  }
+  // One known word further down may be a stop: "Station, North".
+  const isNames = isNameList(table);
+  if (stops && (!isNames || stops.row === table.rows[0])) {
+    return list(stops);
+  }
+  const [best] = headers;
+  if (best && knownColumns(best) > 1) {
+    return {
+      isGuess: true,
+      read: report => {
+        report.error('columnMissing', {column: 'Stop'}, best.row.number);
+        return [];
+      },
+    };
+  }
+  return isNames
+    ? {
+        isGuess: stopHeaders.length === 0,
+        read: report => readNameList(table, report),
+      }
+    : null;
+};
