@@ -10,7 +10,7 @@ import {
 } from '../model';
 import {because} from '../refusal';
 import {endpoint} from './endpoint';
-import {pageOf, pageQuery} from './paging';
+import {pageOf, pageQuery, searchQuery} from './paging';
 import {
   auditRowSchema,
   busSchema,
@@ -73,9 +73,8 @@ export const getFleet = endpoint({
   path: '/operator/fleet',
   summary: 'The buses on a trip now, by route and vehicle',
   access: ['admin'],
-  query: pageQuery.extend({
-    /** Words of the vehicle number, the route or the conductor's name. */
-    search: text(100).optional(),
+  /** `search` looks in the vehicle number, the route and the conductor's name. */
+  query: searchQuery.extend({
     routeId: idField.optional(),
     only: z.enum(['heard', 'silent']).optional(),
   }),

@@ -1,0 +1,104 @@
+import type {RequestOf} from '@farestub/core/api/endpoint';
+import type {ExportName, exportCsv} from '@farestub/core/api/reports';
+import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
+import type {Queryable} from '../db/connect';
+import {
+  AUDIT_COLUMNS,
+  CASH_UP_COLUMNS,
+  EXPENSE_COLUMNS,
+  INSPECTION_COLUMNS,
+  TRIP_COLUMNS,
+  salesColumns,
+} from './exportColumns';
+import type {Columns} from './exportColumns';
+import {
+  auditListing,
+  cashUpListing,
+  expensesOf,
+  inspectionListing,
+} from './records';
+import {readSales} from './sales';
+import {readChunks} from './slices';
+import type {Listing} from './slices';
+import {findTicketRuns, ticketChunks} from './tickets';
+import {tripListing} from './trips';
+
+type Scope = [
+  db: Queryable,
+  operatorId: string,
+  filter: RequestOf<typeof exportCsv>['query'],
+];
+type Export = (...scope: Scope) => AsyncGenerator<string>;
+
+const linesOf = <Row>(columns: Columns<Row>, rows: Row[]): string => {
+  const cells = Object.values(columns);
+  return csvRows(rows.map(row => cells.map(cell => cell(row))));
+};
+
+const whole = <Row extends {id: string}>(
+  listing: (...scope: Scope) => Listing<Row>,
+  columns: Columns<Row>,
+): Export =>
+  async function* (...scope) {
+    yield csvHeader(Object.keys(columns));
+    for await (const rows of readChunks(listing(...scope))) {
+      yield linesOf(columns, rows);
+    }
+  };
+
+/** Each file's text, chunk by chunk. */
+export const CSV_EXPORTS: Record<ExportName, Export> = {
+  trips: whole(tripListing, TRIP_COLUMNS),
+  'cash-ups': whole(cashUpListing, CASH_UP_COLUMNS),
+  inspections: whole(inspectionListing, INSPECTION_COLUMNS),
+  audits: whole(auditListing, AUDIT_COLUMNS),
+
+  async *tickets(db, operatorId, filter) {
+    yield csvHeader(SALES_COLUMNS);
+    for await (const trips of readChunks(tripListing(db, operatorId, filter))) {
+      const runs = await findTicketRuns(
+        db,
+        operatorId,
+        trips.map(({id}) => id),
+      );
+      for (const trip of trips) {
+        const run = runs.find(({tripId}) => tripId === trip.id);
+        for await (const tickets of run ? ticketChunks(db, run) : []) {
+          yield csvRows(
+            tickets.map(ticket => salesRow(trip, run?.stages ?? [], ticket)),
+          );
+        }
+      }
+    }
+  },
+
+  async *expenses(db, operatorId, filter) {
+    yield csvHeader(Object.keys(EXPENSE_COLUMNS));
+    for await (const trips of readChunks(tripListing(db, operatorId, filter))) {
+      const expenses = await expensesOf(
+        db,
+        trips.map(({id}) => id),
+      );
+      yield linesOf(
+        EXPENSE_COLUMNS,
+        trips.flatMap(trip =>
+          expenses
+            .filter(({tripId}) => tripId === trip.id)
+            .map(expense => ({...trip, expense})),
+        ),
+      );
+    }
+  },
+
+  async *sales(db, operatorId, filter) {
+    const columns = salesColumns(filter.groupBy);
+    const reports = await readSales(db, operatorId, filter);
+    yield csvHeader(Object.keys(columns));
+    for (const {currency, rows} of reports) {
+      yield linesOf(
+        columns,
+        rows.map(row => ({...row, currency})),
+      );
+    }
+  },
+};

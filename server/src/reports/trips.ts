@@ -1,0 +1,126 @@
+import type {TripDetail, TripFilter, TripRow} from '@farestub/core/api/reports';
+import {inspectionSchema, tripSchema} from '@farestub/core/model';
+import {stageRows} from '@farestub/core/reports';
+import {and, desc, eq} from 'drizzle-orm';
+import type {Queryable} from '../db/connect';
+import {found} from '../http/errors';
+import {devices} from '../people/schema';
+import {unpackBook} from '../sync/book';
+import {inspections, itineraries, pings, tripBooks} from '../sync/schema';
+import {eqIfGiven, fieldsOf, tripsIn} from './filters';
+import {expensesOf} from './records';
+import {trips} from './schema';
+import type {Listing} from './slices';
+import {bySum, totalsOf} from './sums';
+import type {Sums} from './sums';
+
+/** A day of them. A trip left open for longer shows its latest. */
+const MAX_PINGS = 3_000;
+
+/** Select these from `trips` joined to `devices`, and pass each row to `tripRowOf`. */
+export const tripRowFields = {
+  trip: fieldsOf(trips, tripSchema),
+  sums: bySum(name => trips[name]),
+  deviceId: devices.id,
+  onBoard: trips.onBoard,
+  first: trips.firstSerial,
+  last: trips.lastSerial,
+};
+
+interface Selected extends Pick<TripRow, 'deviceId' | 'onBoard'> {
+  trip: Pick<TripRow, keyof typeof tripSchema.shape>;
+  sums: Sums;
+  first: number | null;
+  last: number | null;
+}
+
+export const tripRowOf = ({
+  trip,
+  sums,
+  deviceId,
+  onBoard,
+  first,
+  last,
+}: Selected): TripRow => ({
+  ...trip,
+  deviceId,
+  onBoard,
+  serials: first === null || last === null ? null : {first, last},
+  totals: totalsOf(sums),
+});
+
+export const onItsDevice = eq(devices.key, trips.deviceKey);
+
+export const tripListing = (
+  db: Queryable,
+  operatorId: string,
+  filter: TripFilter & {status?: TripRow['status']},
+): Listing<TripRow> => {
+  const matches = and(
+    tripsIn(operatorId, filter),
+    eqIfGiven(trips.status, filter.status),
+  );
+  return {
+    table: trips,
+    order: [trips.day, trips.startedAt],
+    count: () => db.$count(trips, matches),
+    read: ({after, orderBy, limit, offset}) =>
+      db
+        .select(tripRowFields)
+        .from(trips)
+        .innerJoin(devices, onItsDevice)
+        .where(and(matches, after))
+        .orderBy(...orderBy)
+        .limit(limit)
+        .offset(offset)
+        .then(rows => rows.map(tripRowOf)),
+  };
+};
+
+export const readTrip = async (
+  db: Queryable,
+  operatorId: string,
+  id: string,
+): Promise<TripDetail> => {
+  const row = found(
+    await db
+      .select({
+        ...tripRowFields,
+        book: tripBooks.book,
+        stops: itineraries.stages,
+      })
+      .from(trips)
+      .innerJoin(devices, onItsDevice)
+      .innerJoin(tripBooks, eq(tripBooks.id, trips.id))
+      .leftJoin(itineraries, eq(itineraries.id, trips.id))
+      .where(and(eq(trips.operatorId, operatorId), eq(trips.id, id))),
+    'trip',
+  );
+  const [latestPings, spent, inspected] = await Promise.all([
+    db
+      .select({lat: pings.lat, lng: pings.lng, at: pings.at})
+      .from(pings)
+      .where(eq(pings.tripId, id))
+      .orderBy(desc(pings.at), desc(pings.id))
+      .limit(MAX_PINGS),
+    expensesOf(db, [id]),
+    db
+      .select(fieldsOf(inspections, inspectionSchema))
+      .from(inspections)
+      .where(eq(inspections.tripId, id))
+      .orderBy(inspections.at, inspections.id),
+  ]);
+  const {figures} = unpackBook(row.book);
+  const stops = row.stops ?? [];
+  return {
+    ...tripRowOf(row),
+    stages: stageRows(row.trip, stops, figures).map(stage => {
+      const {lat = null, lng = null} = stops[stage.order - 1] ?? {};
+      return {...stage, lat, lng};
+    }),
+    voidedTickets: figures.totals.voids,
+    pings: latestPings.reverse(),
+    expenses: spent,
+    inspections: inspected,
+  };
+};
