@@ -1,6 +1,7 @@
 import type {Currency} from '@farestub/core/model';
 import {formatAmount, parseAmount, plainAmount} from '@farestub/core/money';
 import type {NumberMarks} from '@farestub/core/money';
+import {Refusal} from '@farestub/core/refusal';
 import {dayLayoutOf, readDay, writeDay} from './typedDay';
 import type {DayLayout} from './typedDay';
 
@@ -33,6 +34,8 @@ export interface Format {
   number(value: number): string;
   /** With every decimal and no grouping, as a field holds it. */
   plainNumber(value: number): string;
+  /** Takes thousands marks. Throws a `Refusal` for anything but a whole number. */
+  parseWhole(typed: string): number;
   /** A calendar day: `2027-01-07`. */
   day(day: string, style?: DateStyle): string;
   plainDay(day: string): string;
@@ -74,6 +77,18 @@ export const createFormat = (
     number: value =>
       (numberFormat ??= new Intl.NumberFormat(localeTag)).format(value),
     plainNumber: value => String(value).replace('.', marks.decimal),
+    parseWhole: typed => {
+      try {
+        return parseAmount(typed.replace(/%\s*$/, ''), {decimals: 0}, marks);
+      } catch (cause) {
+        throw new Refusal(
+          'wholeInvalid',
+          'Use a whole number, 0 or more',
+          {},
+          {cause},
+        );
+      }
+    },
     day: (day, style = 'medium') => inUtc(Date.parse(day), style),
     plainDay: day => writeDay(day, dayLayout()),
     parseDay: typed => readDay(typed, dayLayout()),

@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import {Text as NativeText, StyleSheet} from 'react-native';
+import type {TextProps as NativeTextProps, TextStyle} from 'react-native';
+import {FONTS, MAX_FONT_SCALE} from '../constant';
+import type {ColorName, Weight} from '../constant';
+import {themedStyles} from '../hooks/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  weight?: Weight;
+  align?: 'center' | 'right';
+  /** Digits of one width, so that figures line up and hold still. */
+  tabular?: boolean;
+}
+
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactNode => (
+  <NativeText
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    {...props}
+    style={[
+      variants[variant],
+      useInks()[color],
+      weight && {fontFamily: FONTS[weight]},
+      align && styles[align],
+      tabular && styles.tabular,
+      style,
+    ]}
+  />
+);
+
+const face = (
+  fontSize: number,
+  lineHeight: number,
+  weight: Weight,
+): TextStyle => ({
+  fontSize,
+  lineHeight,
+  fontFamily: FONTS[weight],
+});
+
+const variants = StyleSheet.create({
+  display: {...face(32, 40, 'extraBold'), letterSpacing: -0.5},
+  title: face(22, 28, 'extraBold'),
+  heading: face(18, 24, 'bold'),
+  subheading: face(16, 22, 'bold'),
+  body: face(15, 21, 'medium'),
+  label: face(14, 19, 'semiBold'),
+  caption: face(13, 18, 'medium'),
+  small: face(12, 16, 'semiBold'),
+  overline: {
+    ...face(12, 16, 'bold'),
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+});
+
+const styles = StyleSheet.create({
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  tabular: {fontVariant: ['tabular-nums']},
+});
+
+const useInks = themedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);

@@ -1,0 +1,8 @@
+// SKELETON: its owner replaces this file.
+import type {ScreenMap} from '../../Navigations/types';
+
+export {HomeTab} from './HomeTab';
+
+export type HomeParams = Record<never, never>;
+
+export const homeScreens: ScreenMap<HomeParams> = {};

@@ -1,0 +1,44 @@
+import {useCallback, useEffect, useState} from 'react';
+import type {DependencyList} from 'react';
+import {useInView} from './useInView';
+
+type Outcome<Data> =
+  | {status: 'loading'; data?: undefined; error?: undefined}
+  | {status: 'ready'; data: Data; error?: undefined}
+  | {status: 'failed'; data?: undefined; error: unknown};
+
+export type Loader<Data> = Outcome<Data> & {reload(): void};
+
+/**
+ * Loads while the screen is in view: at first, when `deps` change, and on coming
+ * back to it. The old data stays until the new arrives.
+ */
+export const useLoader = <Data>(
+  load: () => Promise<Data>,
+  deps: DependencyList,
+): Loader<Data> => {
+  const inView = useInView();
+  const [outcome, setOutcome] = useState<Outcome<Data>>({status: 'loading'});
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    let wanted = inView;
+    if (wanted) {
+      load().then(
+        data => wanted && setOutcome({status: 'ready', data}),
+        (error: unknown) => wanted && setOutcome({status: 'failed', error}),
+      );
+    }
+    return () => {
+      wanted = false;
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `deps` stand for `load`.
+  }, [inView, attempt, ...deps]);
+
+  const reload = useCallback(() => {
+    setOutcome(last => (last.status === 'failed' ? {status: 'loading'} : last));
+    setAttempt(count => count + 1);
+  }, []);
+
+  return {...outcome, reload};
+};
