@@ -1,0 +1,54 @@
+import {numberMarksOf} from '@farestub/core/money';
+import {version} from '../../package.json';
+import type {Ports} from '../../src/service/ports';
+
+/** What the app asked of the phone that a browser has no way to do. */
+export interface Requests {
+  haptics: string[];
+  settingsOpened: number;
+  /** The foreground service's notification, while it runs. */
+  notice: {title: string; text: string} | null;
+}
+
+export interface BrowserStandIns {
+  ports: Pick<
+    Ports,
+    'secrets' | 'device' | 'locale' | 'haptics' | 'background'
+  >;
+  requests: Requests;
+}
+
+const secretKey = (name: string): string => `secret:${name}`;
+
+export const createBrowserStandIns = (): BrowserStandIns => {
+  const requests: Requests = {haptics: [], settingsOpened: 0, notice: null};
+  // Under a POSIX locale Chromium reports `en-US@posix`, which Intl refuses.
+  const localeTag = navigator.language.replace(/@.*/, '');
+  return {
+    requests,
+    ports: {
+      secrets: {
+        get: async name => localStorage.getItem(secretKey(name)),
+        set: async (name, value) =>
+          localStorage.setItem(secretKey(name), value),
+        remove: async name => localStorage.removeItem(secretKey(name)),
+      },
+      device: {
+        hardwareId: async () => 'webdev',
+        model: 'Browser preview',
+        appVersion: version,
+        openSettings: async () => void requests.settingsOpened++,
+      },
+      locale: {
+        tags: () => [localeTag],
+        numberMarks: () => numberMarksOf(localeTag),
+        currencyCode: () => null,
+      },
+      haptics: {play: kind => requests.haptics.push(kind)},
+      background: {
+        start: async notice => void (requests.notice = notice),
+        stop: async () => void (requests.notice = null),
+      },
+    },
+  };
+};
