@@ -5,6 +5,7 @@ import {plainAmount} from '@farestub/core/money';
 import type {Queryable} from '../db/connect';
 import type {Mispricing} from '../sync/book';
 import type {ChangedBook, Merged} from '../sync/merge';
+import {together} from '../sync/pipeline';
 import type {Statements} from '../sync/statements';
 import type {NewFlag} from './store';
 import type {FindTariffs} from './tariffs';
@@ -89,7 +90,7 @@ export const checkFares = async (
       ? [{changed, trip: book.trip, waiting}]
       : [];
   });
-  const [tariffs, waited] = await Promise.all([
+  const [tariffs, waited] = await together([
     findTariffs(
       tx,
       sender.operatorId,

@@ -1,5 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
+import {together} from '../sync/pipeline';
 import {tickets} from '../sync/schema';
 import type {Sender} from '../sync/types';
 import {flags} from './schema';
@@ -42,7 +43,7 @@ export const checkGaps = async (
   tx: Queryable,
   sender: Sender,
 ): Promise<void> => {
-  const [gaps, flagged] = await Promise.all([
+  const [gaps, flagged] = await together([
     latestGaps(tx, sender.deviceKey),
     tx
       .select()

@@ -3,6 +3,7 @@ import type {RecordKind, RecordOf} from '@farestub/core/model';
 import {unpackBook} from './book';
 import type {TripBook} from './book';
 import type {DeviceState} from './device';
+import {together} from './pipeline';
 import {KINDS_BY_ID} from './statements';
 import type {KindById, Owned, SerialRun, Statements} from './statements';
 import type {Batch} from './types';
@@ -63,7 +64,7 @@ export const lockAndRead = async (
   const deviceIds = new Map(
     batches.map(({sender}) => [sender.deviceKey, sender.deviceId]),
   );
-  const [devices, books, tickets, ...others] = await Promise.all([
+  const [devices, books, tickets, ...others] = await together([
     statements.lockDevices([...deviceIds.keys()]),
     statements.books.read(tripIdsIn(batches)),
     statements.tickets.read(batches.flatMap(serialRuns)),

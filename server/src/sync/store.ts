@@ -11,6 +11,7 @@ import {lockAndRead} from './held';
 import type {Held} from './held';
 import {mergeBatch} from './merge';
 import type {Merged, Verdicts} from './merge';
+import {together} from './pipeline';
 import {inSyncTransaction} from './transaction';
 import type {Batch, PaymentRecords} from './types';
 import {writeMerged} from './write';
@@ -71,10 +72,10 @@ export const createStore = (
       const held = await lockAndRead(statements, batches);
       const all = batches.map(batch => mergeBatch(held, batch));
       const heard = all.map(merged => hear(held, merged));
-      const fareFlags = await Promise.all(
+      const fareFlags = await together(
         all.map(merged => checkFares(tx, statements, findTariffs, merged)),
       );
-      await Promise.all([
+      await together([
         writeMerged(statements, all),
         statements.saveDevices(heard.map(({device}) => device)),
       ]);

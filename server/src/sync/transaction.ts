@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import type {PoolClient} from 'pg';
 import type {Database, Queryable} from '../db/connect';
+import {together} from './pipeline';
 import {prepareStatements} from './statements';
 import type {Statements} from './statements';
 
@@ -40,7 +41,7 @@ export const inSyncTransaction = async <Result>(
   try {
     const [db, statements] = sessionOn(client);
     return await db.transaction(async tx => {
-      const [, result] = await Promise.all([
+      const [, result] = await together([
         tx.execute(SETTINGS).execute(),
         work(tx, statements),
       ]);

@@ -5,6 +5,7 @@ import {bySum, sumOf} from '../reports/sums';
 import {packBook} from './book';
 import type {ChangedBook, Merged} from './merge';
 import type {tripBooks} from './schema';
+import {together} from './pipeline';
 import {KINDS_BY_ID} from './statements';
 import type {KindById, Owned, Statements} from './statements';
 
@@ -57,7 +58,7 @@ export const writeMerged = (
     ([] as Owned<Kind>[]).concat(
       ...all.map(merged => merged[state][kind] ?? []),
     );
-  return Promise.all([
+  return together([
     statements.tickets.insert(rowsOf('added', 'tickets')),
     statements.tickets.replace(rowsOf('revised', 'tickets')),
     statements.books.insert(books.filter(({before}) => !before).map(bookRow)),

@@ -1,0 +1,53 @@
+import {MAX_WAITING_RECORDS, createIntake} from './intake';
+
+const batchFrom = (deviceId, size = 1) => ({sender: {deviceId}, size});
+
+const intakeWith = (check = _names => undefined) => {
+  const transactions = [];
+  const takeIn = createIntake(async batches => {
+    const names = batches.map(({sender}) => sender.deviceId);
+    transactions.push(names.join(''));
+    await check(names);
+    return names;
+  });
+  return {transactions, takeIn};
+};
+
+test("batches that wait together share a transaction, but not with their own device's", async () => {
+  const {transactions, takeIn} = intakeWith();
+  const names = [...'abac'];
+  expect(await Promise.all(names.map(name => takeIn(batchFrom(name))))).toEqual(
+    names,
+  );
+  expect(transactions).toEqual(['abc', 'a']);
+});
+
+test('a transaction holds no more records than one full batch', async () => {
+  const {transactions, takeIn} = intakeWith();
+  await Promise.all([...'abc'].map(name => takeIn(batchFrom(name, 500))));
+  expect(transactions).toEqual(['ab', 'c']);
+});
+
+test('a batch that fails its transaction fails no other', async () => {
+  const {takeIn} = intakeWith(
+    names => names.includes('b') && Promise.reject(new Error('Broken')),
+  );
+  const results = await Promise.allSettled(
+    [...'abc'].map(name => takeIn(batchFrom(name))),
+  );
+  expect(results.map(({status}) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+});
+
+test('past its limit the queue refuses at once, and takes batches again when it has drained', async () => {
+  const {takeIn} = intakeWith();
+  const waiting = Array.from({length: MAX_WAITING_RECORDS / 1000}, (_, index) =>
+    takeIn(batchFrom(`${index}`, 1000)),
+  );
+  await expect(takeIn(batchFrom('late'))).rejects.toMatchObject({status: 503});
+  await Promise.all(waiting);
+  expect(await takeIn(batchFrom('late'))).toBe('late');
+});
