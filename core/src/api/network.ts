@@ -116,6 +116,8 @@ export const importCountsSchema = z.object({
   added: z.int(),
   changed: z.int(),
   unchanged: z.int(),
+  /** Changed routes that had fares, and come with other stages and none. */
+  losingFares: z.int(),
   groupsAdded: z.int(),
 });
 export type ImportCounts = z.infer<typeof importCountsSchema>;

@@ -39,6 +39,8 @@ export const login = endpoint({
     }),
     /** The configuration that the phone holds, so that only changes come back. */
     held: z.object({operatorId: idField, configVersion: countField}).optional(),
+    /** `config` then holds only the operator, at version 0: pull `/config` next. */
+    deferConfig: z.boolean().optional(),
   }),
   response: z.object({
     token: z.string(),

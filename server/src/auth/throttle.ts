@@ -16,8 +16,15 @@ export interface Throttle {
   take(key: string): Promise<void>;
   /** Uncounts one try. */
   giveBack(key: string): Promise<void>;
-  clear(key: string): Promise<void>;
+  /** Throws as `take` would, and counts nothing. */
+  check(key: string): Promise<void>;
 }
+
+const throttled = ({msBeforeNext}: RateLimiterRes): HttpError => {
+  const retryAfterS = Math.ceil(msBeforeNext / 1000) || 1;
+  const message = `Too many tries. Try again in ${Math.ceil(retryAfterS / 60)} min`;
+  return new HttpError(429, 'throttled', message, {retryAfterS});
+};
 
 /** Counts in PostgreSQL, so that every process sees the same numbers. */
 export const createThrottle = (db: Database, rate: Rate): Throttle => {
@@ -36,23 +43,17 @@ export const createThrottle = (db: Database, rate: Rate): Throttle => {
       try {
         await limiter.consume(digest(key));
       } catch (refusal) {
-        if (!(refusal instanceof RateLimiterRes)) {
-          throw refusal;
-        }
-        const retryAfterS = Math.ceil(refusal.msBeforeNext / 1000) || 1;
-        throw new HttpError(
-          429,
-          'throttled',
-          `Too many tries. Try again in ${Math.ceil(retryAfterS / 60)} min`,
-          {retryAfterS},
-        );
+        throw refusal instanceof RateLimiterRes ? throttled(refusal) : refusal;
       }
     },
     async giveBack(key) {
       await limiter.reward(digest(key));
     },
-    async clear(key) {
-      await limiter.delete(digest(key));
+    async check(key) {
+      const count = await limiter.get(digest(key));
+      if (count?.remainingPoints === 0) {
+        throw throttled(count);
+      }
     },
   };
 };

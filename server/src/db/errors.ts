@@ -1,7 +1,7 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import {DatabaseError} from 'pg';
 
-const unwrap = (error: unknown): unknown =>
+export const unwrap = (error: unknown): unknown =>
   error instanceof DrizzleQueryError ? error.cause : error;
 
 export const isUniqueViolation = (error: unknown): boolean => {

@@ -3,6 +3,7 @@ import type {Request, Response} from 'express';
 import {HttpError} from './errors';
 
 export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const MAX_CONTAINERS = 1_000_000;
 
 type BodyReader = (request: Request, response: Response) => Promise<Buffer>;
 
@@ -32,7 +33,23 @@ export const createBodyReader = (
     });
 };
 
+/** Two bytes of `{}` take thirty times that in memory once parsed. */
+const assertFewContainers = (bytes: Buffer): void => {
+  let count = 0;
+  for (const opener of Buffer.from('{[')) {
+    for (let at = -1; (at = bytes.indexOf(opener, at + 1)) >= 0;) {
+      if (++count > MAX_CONTAINERS) {
+        const message = `The body has over ${MAX_CONTAINERS} objects and lists`;
+        throw new HttpError(413, 'tooLarge', message);
+      }
+    }
+  }
+};
+
 export const parseJson = (bytes: Buffer): unknown => {
+  if (bytes.length > MAX_CONTAINERS) {
+    assertFewContainers(bytes);
+  }
   try {
     return JSON.parse(bytes.toString());
   } catch {

@@ -4,13 +4,11 @@ import type {
   ResponseOf,
 } from '@farestub/core/api/endpoint';
 import type {Request, Response} from 'express';
-import type {z} from 'zod';
 import type {AnyCaller, CallerOf} from '../auth/caller';
-import {createBodyReader, parseJson} from './body';
-import {HttpError} from './errors';
+import {DEFAULT_MAX_BODY_BYTES, createBodyReader, parseJson} from './body';
 import {Streamed} from './streamed';
+import {validate, validateLarge} from './validate';
 
-const MAX_FIELD_ERRORS = 20;
 const NO_BODY = Buffer.alloc(0);
 
 export type Call<Definition extends Endpoint> = RequestOf<Definition> & {
@@ -33,18 +31,6 @@ export interface Handler {
   ): Promise<void>;
 }
 
-const validate = (schema: z.ZodType, value: unknown): unknown => {
-  const result = schema.safeParse(value);
-  if (result.success) {
-    return result.data;
-  }
-  const fields = result.error.issues
-    .slice(0, MAX_FIELD_ERRORS)
-    .map(({path, message}) => ({path: path.join('.'), message}));
-  const summary = [fields[0]?.path, fields[0]?.message].filter(Boolean);
-  throw new HttpError(400, 'invalid', summary.join(': '), {fields});
-};
-
 /** Joins an endpoint's definition to the function that answers it. */
 export const handle = <Definition extends Endpoint>(
   endpoint: Definition,
@@ -58,10 +44,12 @@ export const handle = <Definition extends Endpoint>(
     endpoint,
     async serve(request, response, caller) {
       const rawBody = body ? await readBody(request, response) : NO_BODY;
+      const validateBody =
+        rawBody.length > DEFAULT_MAX_BODY_BYTES ? validateLarge : validate;
       const result = await answer({
         params: params && validate(params, request.params),
         query: query && validate(query, request.query),
-        body: body && validate(body, parseJson(rawBody)),
+        body: body && validateBody(body, parseJson(rawBody)),
         caller,
         rawBody,
         request,

@@ -3,7 +3,7 @@ import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {found} from '../http/errors';
 import {operators} from '../operators/schema';
-import {routeVersions, settingsVersions} from './schema';
+import {routeVersions, routes, settingsVersions} from './schema';
 
 export interface SoldUnder {
   routeId: string;
@@ -79,3 +79,9 @@ export const currentRoute = async (
     .limit(1);
   return latest?.route ? {route: latest.route, version: latest.version} : null;
 };
+
+/** The whole route, as a column of a select from `routes`. */
+export const storedRoute = sql<PackedRoute>`(
+  select v.route from ${routeVersions} v
+  where (v.operator_id, v.id, v.version)
+    = (${routes}.operator_id, ${routes}.id, ${routes}.version))`;

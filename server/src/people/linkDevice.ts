@@ -7,6 +7,7 @@ import {tokens} from '../auth/schema';
 import {digest} from '../auth/secrets';
 import {expiryOf, issueToken} from '../auth/tokens';
 import type {Queryable} from '../db/connect';
+import {raiseFlags} from '../flags/store';
 import {found} from '../http/errors';
 import {devices} from './schema';
 
@@ -70,6 +71,15 @@ export const linkDevice = async (
       .update(devices)
       .set({relinkedAt: now})
       .where(eq(devices.key, deviceKey));
+    await raiseFlags(tx, [
+      {
+        operatorId,
+        kind: 'deviceRelinked',
+        cause: `${id} ${member.id} ${now.slice(0, 10)}`,
+        deviceId: id,
+        message: `${member.name} signed in as phone ${id} without that phone's key. Unless its secure storage was reset, another phone is using its id: check, and revoke it if so.`,
+      },
+    ]);
   }
   const grant = {operatorId, deviceKey};
   return {

@@ -6,6 +6,7 @@ import {tokens} from '../auth/schema';
 import {hashPassword} from '../auth/secrets';
 import type {Queryable} from '../db/connect';
 import {isUniqueViolation} from '../db/errors';
+import {ownRow} from '../db/ownRow';
 import {holdsEveryWord, offsetOf, searchTextOf} from '../db/paging';
 import {found, taken} from '../http/errors';
 import {editConfig} from '../operators/configVersion';
@@ -79,7 +80,7 @@ export const updateStaff = async (
 ): Promise<StaffMember> => {
   const passwordHash =
     changes.password && (await hashPassword(changes.password));
-  const isMember = and(eq(staff.operatorId, operatorId), eq(staff.id, id));
+  const isMember = ownRow(staff, operatorId, id);
   return editConfig(db, operatorId, async ({tx, newVersion}) => {
     const before = found(
       await tx.select().from(staff).where(isMember),

@@ -1,0 +1,28 @@
+import {getConfig, logout} from '@farestub/core/api/phone';
+import {eq} from 'drizzle-orm';
+import {createConfigFeed, unzipped} from '../config/feed';
+import type {Deps} from '../deps';
+import {DONE, handle} from '../http/handle';
+import type {Handler} from '../http/handle';
+import {Gzipped, Streamed} from '../http/streamed';
+import {phoneLogin} from './phoneLogin';
+import {tokens} from './schema';
+
+/** Signing in and out, and the configuration that comes with a sign-in. */
+export const sessionRoutes = (deps: Deps): Handler[] => {
+  const feed = createConfigFeed(deps.db);
+  return [
+    handle(getConfig, async ({caller, query: {since}, request}) => {
+      const {operatorId, configVersion} = caller;
+      const changes = await feed({operatorId, since}, configVersion);
+      return request.acceptsEncodings('gzip')
+        ? new Gzipped(changes)
+        : new Streamed(unzipped(changes));
+    }),
+    phoneLogin(deps, feed),
+    handle(logout, async ({caller}) => {
+      await deps.db.delete(tokens).where(eq(tokens.hash, caller.tokenHash));
+      return DONE;
+    }),
+  ];
+};

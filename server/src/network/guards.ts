@@ -1,0 +1,37 @@
+import {Refusal} from '@farestub/core/refusal';
+import {isDeepStrictEqual} from 'node:util';
+import {HttpError} from '../http/errors';
+
+/** Refuses a save that would overwrite a change its author has not seen. */
+export const assertVersion = (
+  what: string,
+  read: number | null,
+  stored: number | null = null,
+): void => {
+  if (read !== stored) {
+    throw new HttpError(
+      409,
+      'staleVersion',
+      `Someone else has ${stored === null ? 'deleted' : 'changed'} ${what}. Reload, then make your change again`,
+    );
+  }
+};
+
+export const assertAtMost = (
+  limit: number,
+  count: number,
+  what: string,
+): void => {
+  if (count > limit) {
+    throw new Refusal(
+      'tooMany',
+      `An operator can have at most ${limit} ${what}, and this would make ${count}`,
+    );
+  }
+};
+
+const asStored = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
+
+/** Whether two values would be stored alike, whatever the order of their keys. */
+export const isSame = (one: unknown, other: unknown): boolean =>
+  isDeepStrictEqual(asStored(one), asStored(other));
