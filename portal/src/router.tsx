@@ -31,6 +31,33 @@ const publicPages = [
 
 const operatorPages = [
   {index: true, Component: Home},
+  lazyPage('start', () => import('./pages/start/GetStarted'), 'GetStarted'),
+  lazyPage('fleet', () => import('./pages/fleet/Fleet'), 'Fleet'),
+  lazyPage(
+    'attention',
+    () => import('./pages/attention/Attention'),
+    'Attention',
+  ),
+  lazyPage('bookings', () => import('./pages/bookings/Bookings'), 'Bookings'),
+  lazyPage(
+    'bookings/keys',
+    () => import('./pages/bookings/SigningKeys'),
+    'SigningKeys',
+  ),
+  lazyPage('sales', () => import('./pages/sales/Sales'), 'Sales'),
+  lazyPage('trips', () => import('./pages/sales/Trips'), 'Trips'),
+  lazyPage('trips/:id', () => import('./pages/trip/Trip'), 'Trip'),
+  lazyPage('cash-ups', () => import('./pages/records/CashUps'), 'CashUps'),
+  lazyPage(
+    'inspections',
+    () => import('./pages/records/Inspections'),
+    'Inspections',
+  ),
+  lazyPage('audit', () => import('./pages/records/AuditTrail'), 'AuditTrail'),
+  lazyPage('people', () => import('./pages/people/People'), 'People'),
+  lazyPage('devices', () => import('./pages/devices/Devices'), 'Devices'),
+  lazyPage('payments', () => import('./pages/payments/Payments'), 'Payments'),
+  lazyPage('api-keys', () => import('./pages/apiKeys/ApiKeys'), 'ApiKeys'),
   ...networkRoutes,
   {path: '*', Component: NotFound},
 ];

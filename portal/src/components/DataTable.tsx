@@ -22,6 +22,8 @@ export interface DataTableProps<Row> {
   actions?: (row: Row) => ReactNode;
   /** Shown in place of a table with no rows. */
   empty?: ReactNode;
+  /** Past this height the rows scroll under the header. */
+  maxHeight?: number;
 }
 
 export const DataTable = <Row,>({
@@ -31,6 +33,7 @@ export const DataTable = <Row,>({
   rowKey,
   actions,
   empty,
+  maxHeight,
 }: DataTableProps<Row>): ReactNode => {
   if (rows.length === 0) {
     return empty;
@@ -42,10 +45,14 @@ export const DataTable = <Row,>({
   return (
     <div
       className={classes.scroller}
+      style={{maxHeight}}
       role="group"
       aria-label={label}
       tabIndex={0}>
-      <Table className={classes.table} aria-label={label}>
+      <Table
+        stickyHeader={maxHeight !== undefined}
+        className={classes.table}
+        aria-label={label}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(column => (

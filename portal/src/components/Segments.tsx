@@ -1,4 +1,5 @@
-import {SegmentedControl} from '@mantine/core';
+import {NativeSelect, SegmentedControl} from '@mantine/core';
+import type {ComboboxItem} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {choiceOf, useUrlParams} from '../hooks/useUrlParams';
 
@@ -10,21 +11,38 @@ interface Props {
   options: Record<string, string>;
 }
 
-export const Segments = ({label, param, options}: Props): ReactNode => {
+interface UrlChoice {
+  'aria-label': string;
+  data: ComboboxItem[];
+  value: string | undefined;
+  onChange: (value: string) => void;
+}
+
+const useUrlChoice = ({label, param, options}: Props): UrlChoice => {
   const [params, setParams] = useUrlParams();
   const values = Object.keys(options);
+  return {
+    'aria-label': label,
+    data: Object.entries(options).map(([value, name]) => ({
+      value,
+      label: name,
+    })),
+    value: choiceOf(values, params[param]) ?? values[0],
+    onChange: value => setParams({[param]: value === values[0] ? null : value}),
+  };
+};
+
+export const Segments = (props: Props): ReactNode => (
+  <SegmentedControl {...useUrlChoice(props)} style={{flexWrap: 'wrap'}} />
+);
+
+/** As `Segments`, for more options than fit side by side. */
+export const FilterSelect = (props: Props): ReactNode => {
+  const {onChange, ...choice} = useUrlChoice(props);
   return (
-    <SegmentedControl
-      aria-label={label}
-      data={Object.entries(options).map(([value, name]) => ({
-        value,
-        label: name,
-      }))}
-      value={choiceOf(values, params[param]) ?? values[0]}
-      onChange={value =>
-        setParams({[param]: value === values[0] ? null : value})
-      }
-      style={{flexWrap: 'wrap'}}
+    <NativeSelect
+      {...choice}
+      onChange={event => onChange(event.currentTarget.value)}
     />
   );
 };

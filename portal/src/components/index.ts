@@ -1,3 +1,4 @@
+export * from './AddButton';
 export * from './Ago';
 export * from './CopyField';
 export * from './DataTable';
