@@ -34,6 +34,8 @@ export interface WalletStandIn {
   /** Mounted at /dev/wallet. POST takes `{mode}`; GET gives `{mode, sampleBooking}`. */
   router: Router;
   sampleBooking: Booking | null;
+  /** Runs by itself twice a second. */
+  payWhatIsDue(): Promise<void>;
   stop(): void;
 }
 
@@ -110,5 +112,10 @@ export const startWallet = async (
       }
     });
 
-  return {router, sampleBooking, stop: () => clearInterval(timer)};
+  return {
+    router,
+    sampleBooking,
+    payWhatIsDue,
+    stop: () => clearInterval(timer),
+  };
 };
