@@ -23,11 +23,10 @@ export interface WaitingPayment extends SavedPayment {
 
 export interface WalletState {
   payments: WaitingPayment[];
-  /** Payments whose tickets the conductor has yet to be told of. */
-  issued: SavedPayment[];
+  lastIssued: SavedPayment | null;
 }
 
-const initialState: WalletState = {payments: [], issued: []};
+const initialState: WalletState = {payments: [], lastIssued: null};
 
 const without = (state: WalletState, ref: string): WaitingPayment[] =>
   state.payments.filter(payment => payment.ref !== ref);
@@ -51,10 +50,7 @@ const walletSlice = createSlice({
     },
     paymentIssued(state, {payload}: PayloadAction<SavedPayment>) {
       state.payments = without(state, payload.ref);
-      state.issued.push(payload);
-    },
-    issuesAnnounced(state) {
-      state.issued = [];
+      state.lastIssued = payload;
     },
   },
   extraReducers: builder =>
@@ -64,13 +60,8 @@ const walletSlice = createSlice({
     ),
 });
 
-export const {
-  paymentOpened,
-  paymentChanged,
-  paymentAbandoned,
-  paymentIssued,
-  issuesAnnounced,
-} = walletSlice.actions;
+export const {paymentOpened, paymentChanged, paymentAbandoned, paymentIssued} =
+  walletSlice.actions;
 export const walletReducer = walletSlice.reducer;
 
 interface WithWallet {

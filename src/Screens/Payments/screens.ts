@@ -1,6 +1,14 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
+import {ScanBooking} from './ScanBooking';
+import {WalletPayment} from './WalletPayment';
+import type {WalletRequest} from './useWalletPayment';
 
-export type PaymentsParams = Record<never, never>;
+export type PaymentsParams = {
+  ScanBooking: undefined;
+  WalletPayment: WalletRequest;
+};
 
-export const paymentsScreens: ScreenMap<PaymentsParams> = {};
+export const paymentsScreens: ScreenMap<PaymentsParams> = {
+  ScanBooking,
+  WalletPayment,
+};
