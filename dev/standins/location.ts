@@ -17,7 +17,7 @@ export interface LocationStandIn {
   ): Cancel;
 }
 
-/** A GPS as Android's behaves: silent when off, and a watch begun while off stays dead. */
+/** A GPS as Android's behaves: it goes off silently, and a watch begun while off fails and stays dead. */
 export const createLocationStandIn = (clock: ClockPort): LocationStandIn => {
   const watchers = new Set<(fix: Fix) => void>();
   let mode: GpsMode = 'on';
@@ -34,10 +34,11 @@ export const createLocationStandIn = (clock: ClockPort): LocationStandIn => {
     port: {
       permission,
       requestPermission: permission,
-      watch(onFix) {
-        if (mode === 'on') {
-          watchers.add(onFix);
+      watch(onFix, onError) {
+        if (mode !== 'on') {
+          return clock.after(0, onError);
         }
+        watchers.add(onFix);
         return () => watchers.delete(onFix);
       },
     },

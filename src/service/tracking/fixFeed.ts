@@ -4,6 +4,9 @@ import type {Cancel, Ports} from '../ports';
 export const STALE_AFTER_MS = 10_000;
 const CHECK_EVERY_MS = 2_000;
 
+/** A restart stops the receiver, and with no network a cold start needs minutes unbroken. */
+const LONGEST_PATIENCE_MS = 320_000;
+
 export interface FixListener {
   onFix(fix: Fix): void;
   /** No fix has come lately. Repeats while that lasts. */
@@ -20,6 +23,7 @@ export const watchFixes = (
 ): Cancel => {
   let stopped = false;
   let heardMs = -Infinity;
+  let patienceMs = STALE_AFTER_MS;
   let watch: {cancel: Cancel; startedMs: number} | null = null;
   let cancelCheck: Cancel | null = null;
 
@@ -30,6 +34,7 @@ export const watchFixes = (
 
   const onFix = (fix: Fix): void => {
     heardMs = clock.monotonicMs();
+    patienceMs = STALE_AFTER_MS;
     listener.onFix(fix);
   };
 
@@ -44,8 +49,11 @@ export const watchFixes = (
       return;
     }
     listener.onSilence(permission === 'granted');
-    if (permission === 'granted' && (!watch || isOld(watch.startedMs))) {
+    if (watch && clock.monotonicMs() - watch.startedMs >= patienceMs) {
+      patienceMs = Math.min(LONGEST_PATIENCE_MS, patienceMs * 4);
       endWatch();
+    }
+    if (permission === 'granted' && !watch) {
       watch = {
         cancel: location.watch(onFix, endWatch),
         startedMs: clock.monotonicMs(),
