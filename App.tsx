@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {AboveKeyboard} from './src/Components/AboveKeyboard';
 import {AlertHost} from './src/Components/overlay/AlertHost';
 import {OverlayProvider} from './src/Components/overlay/Overlay';
 import {ToastHost} from './src/Components/overlay/ToastHost';
@@ -66,11 +67,10 @@ export const App = ({ports, onReady}: Props): ReactNode => {
   );
 };
 
-/** Screens, sheets and alerts all lay themselves out in the space above the keyboard. */
 const Shell = (): ReactNode => (
   <ThemeProvider choice={useAppSelector(state => state.preferences.theme)}>
     <CrashBoundary>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard>
         <ToastHost>
           <OverlayProvider>
             <AlertHost>
@@ -78,7 +78,7 @@ const Shell = (): ReactNode => (
             </AlertHost>
           </OverlayProvider>
         </ToastHost>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </CrashBoundary>
   </ThemeProvider>
 );

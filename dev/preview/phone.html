@@ -18,6 +18,7 @@
       }
       * {
         scrollbar-width: none;
+        text-rendering: geometricPrecision;
       }
     </style>
   </head>

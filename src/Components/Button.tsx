@@ -75,6 +75,7 @@ export const Button = ({
 interface IconButtonProps extends Omit<ButtonProps, 'compact'> {
   icon: IconName;
   color?: ColorName;
+  size?: number;
 }
 
 export const IconButton = ({
@@ -82,6 +83,7 @@ export const IconButton = ({
   icon,
   variant,
   color,
+  size = 24,
   busy,
   disabled,
   style,
@@ -104,7 +106,7 @@ export const IconButton = ({
         icon={icon}
         busy={busy}
         color={color ?? (variant ? INKS[variant] : 'text')}
-        size={24}
+        size={size}
       />
     </Touchable>
   );

@@ -75,9 +75,7 @@ export const StatTile = ({
         <Text variant="small" color="muted" numberOfLines={2}>
           {label}
         </Text>
-        <Text weight="extraBold" numberOfLines={2}>
-          {value}
-        </Text>
+        <Text weight="extraBold">{value}</Text>
       </View>
     </Surface>
   );

@@ -103,6 +103,7 @@ const Header = ({title, subtitle, onBack, action}: HeaderProps): ReactNode => {
         {onBack && (
           <IconButton
             icon="chevron-left"
+            size={30}
             label={t('common.back')}
             onPress={onBack}
           />

@@ -53,5 +53,5 @@ export const describeError = (t: TFunction, error: unknown): string => {
     return describeRefusal(t, error);
   }
   const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-  return issue ? describeIssue(t, issue) : t('common.unexpected');
+  return issue ? describeIssue(t, issue) : t('refusals.unexpected');
 };

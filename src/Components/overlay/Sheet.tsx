@@ -56,11 +56,17 @@ const Panel = ({
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const sheet = useRef<BottomSheet>(null);
+  const arrived = useRef(false);
   const closed = useLatest(onClose);
 
   const dismiss = async (): Promise<void> => {
-    if (!dirty || (await confirmDiscard())) {
+    if (dirty && !(await confirmDiscard())) {
+      return;
+    }
+    if (arrived.current) {
       sheet.current?.forceClose();
+    } else {
+      closed();
     }
   };
   useBackButton(dismiss);
@@ -93,7 +99,8 @@ const Panel = ({
       aria-label={title}
       onAccessibilityEscape={dismiss}
       style={styles.fill}>
-      <Scrim onPress={dismiss} />
+      {/* A double tap on what opened the sheet lands here, and must not close it. */}
+      <Scrim onPress={() => arrived.current && dismiss()} />
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -106,8 +113,10 @@ const Panel = ({
         enablePanDownToClose={!dirty}
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={() => (arrived.current = true)}
         onClose={closed}>
         {tall ? (
           <View

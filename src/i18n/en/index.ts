@@ -10,8 +10,8 @@ import transfer from './transfer.json';
 import trip from './trip.json';
 
 export const english = [
-  access,
   common,
+  access,
   home,
   payments,
   printing,
