@@ -15,6 +15,7 @@ export interface PrinterState {
   fault: PrinterFault | null;
   /** The reprint queue holds a slip that will not come out by itself. */
   stranded: boolean;
+  printingAll: boolean;
 }
 
 interface WithPrinter {
@@ -26,6 +27,7 @@ const initialState: PrinterState = {
   activity: null,
   fault: null,
   stranded: false,
+  printingAll: false,
 };
 
 const printerSlice = createSlice({
@@ -48,6 +50,9 @@ export const printerReducer = printerSlice.reducer;
 export const selectPairedPrinter = (
   state: WithPrinter,
 ): PrinterSettings | null => state.ledger.device.printer;
+
+export const selectAwaitingPrint = (state: WithPrinter): number =>
+  state.ledger.awaitingPrint;
 
 export const selectPrinterFault = (state: WithPrinter): PrinterFault | null =>
   selectPairedPrinter(state) && state.printer.fault;

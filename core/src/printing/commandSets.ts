@@ -5,6 +5,11 @@ import type {TextStyle} from './document';
 
 export type PrinterKind = Pick<PrinterSettings, 'widthMm' | 'commandSet'>;
 
+export const COMMONEST_PRINTER: PrinterKind = {
+  widthMm: 58,
+  commandSet: 'escpos',
+};
+
 /** All that differs between printers. */
 export interface CommandSet {
   columns: Record<PrinterKind['widthMm'], number>;
@@ -18,6 +23,8 @@ export interface CommandSet {
   newline: number[];
   /** From the print head to past the cutter or tear bar. */
   feedLines: number;
+  /** Only suggested: the app sends no cut but the template's. */
+  usualCutterHex: string | null;
   /** Of a slow printer of this kind. */
   linesPerSecond: number;
 }
@@ -59,6 +66,7 @@ export const COMMAND_SETS: Record<PrinterKind['commandSet'], CommandSet> = {
     align: EPSON_ALIGN,
     newline: [LINE_FEED],
     feedLines: 4,
+    usualCutterHex: '1D 56 00',
     linesPerSecond: 12,
   },
   epsonImpact: {
@@ -74,6 +82,7 @@ export const COMMAND_SETS: Record<PrinterKind['commandSet'], CommandSet> = {
     align: EPSON_ALIGN,
     newline: [LINE_FEED],
     feedLines: 8,
+    usualCutterHex: '1D 56 42 00',
     linesPerSecond: 4,
   },
   escp: {
@@ -89,6 +98,7 @@ export const COMMAND_SETS: Record<PrinterKind['commandSet'], CommandSet> = {
     align: null,
     newline: [CR, LINE_FEED],
     feedLines: 6,
+    usualCutterHex: null,
     linesPerSecond: 3,
   },
   starImpact: {
@@ -103,6 +113,7 @@ export const COMMAND_SETS: Record<PrinterKind['commandSet'], CommandSet> = {
     align: {left: escGs('a', 0), center: escGs('a', 1)},
     newline: [LINE_FEED],
     feedLines: 7,
+    usualCutterHex: '1B 64 00',
     linesPerSecond: 4,
   },
 };

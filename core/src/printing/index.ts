@@ -4,4 +4,5 @@ export * from './encode';
 export * from './layout';
 export * from './reportPage';
 export * from './saleSlip';
+export * from './sampleSlip';
 export * from './testPage';

@@ -1,6 +1,16 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
+import {PrinterSettings} from './PrinterSettings';
+import {ReprintQueue} from './ReprintQueue';
+import {TicketTemplate} from './TicketTemplate';
 
-export type PrintingParams = Record<never, never>;
+export type PrintingParams = {
+  PrinterSettings: undefined;
+  ReprintQueue: undefined;
+  TicketTemplate: undefined;
+};
 
-export const printingScreens: ScreenMap<PrintingParams> = {};
+export const printingScreens: ScreenMap<PrintingParams> = {
+  PrinterSettings,
+  ReprintQueue,
+  TicketTemplate,
+};

@@ -175,17 +175,12 @@ describe('the reprint queue', () => {
   test('comes in pages that split no sale', async () => {
     const {app} = await withFiveQueued();
     await app.printing.dismiss([5, 6]);
-    const first = await app.printing.queuedSlips(3);
-    const second = await app.printing.queuedSlips(3, first.nextBelow);
-    expect(first.slips.map(slip => slip.serials.join('-'))).toEqual([
-      '9-10',
-      '7-8',
-    ]);
-    expect(second.slips.map(slip => slip.serials.join('-'))).toEqual([
-      '3-4',
-      '1-2',
-    ]);
-    expect(second.nextBelow).toBeNull();
+    const page = async limit => {
+      const {slips, more} = await app.printing.queuedSlips(limit);
+      return [slips.map(slip => slip.serials.join('-')).join(' '), more];
+    };
+    expect(await page(3)).toEqual(['9-10 7-8', true]);
+    expect(await page(8)).toEqual(['9-10 7-8 3-4 1-2', false]);
   });
 
   test('prints whole, oldest first and once, leaving the dismissed unprinted', async () => {

@@ -6,9 +6,16 @@ import {
 import type {
   PrintTemplate,
   PrinterSettings,
+  Settings,
   Ticket,
 } from '@farestub/core/model';
-import {reportDocument, testPageDocument} from '@farestub/core/printing';
+import {
+  reportDocument,
+  saleSlipDocument,
+  sampleSlip,
+  testPageDocument,
+} from '@farestub/core/printing';
+import type {PrintDocument, PrinterKind} from '@farestub/core/printing';
 import type {ReportSheet} from '@farestub/core/reports';
 import {toInstant} from '@farestub/core/time';
 import {printerChanged} from '../../redux/printerSlice';
@@ -21,7 +28,7 @@ import {TIMEOUTS_MS, createLink} from './link';
 import type {ScanResult} from './link';
 import {createPacer} from './pacer';
 import {createPrintQueue} from './printQueue';
-import {isQueued, readQueuePage} from './reprintQueue';
+import {isQueued, nextQueued, readQueuePage} from './reprintQueue';
 import type {QueuePage} from './reprintQueue';
 import {printSlip} from './slipJob';
 import type {SlipRequest} from './slipJob';
@@ -37,7 +44,9 @@ export interface Printing {
   printReport(sheet: ReportSheet): Promise<void>;
   /** With the saved header, footer and cutter code, unless others are given. */
   printTestPage(template?: PrintTemplate): Promise<void>;
-  queuedSlips(limit: number, below?: number): Promise<QueuePage>;
+  /** A made-up sale with this header and footer, to draw on screen. */
+  sampleSlip(template: PrintTemplate): PrintDocument;
+  queuedSlips(limit: number): Promise<QueuePage>;
   /** The reprint queue, oldest first. New sales print in between. */
   printAll(): Promise<void>;
   /** Ends `printAll` after the slip that is coming out. */
@@ -47,6 +56,8 @@ export interface Printing {
   scan(): Promise<ScanResult>;
   /** Saves the printer, then connects. It stays paired if that fails. */
   pair(printer: PrinterSettings): Promise<void>;
+  /** Changes the paired printer's width or command set. It need not be on. */
+  configure(changes: Partial<PrinterKind>): Promise<void>;
   /** The "No printer" setting. It empties the reprint queue. */
   forget(): Promise<void>;
   reconnect(): Promise<void>;
@@ -61,8 +72,10 @@ export const createPrinting = (base: ServiceBase): Printing => {
   const link = createLink(base, timers);
   const queue = createPrintQueue(base, link, createPacer(link, timers));
   const oncePerTap = createOncePerTap(timers.nowMs);
-  let printingAll: Promise<void> | null = null;
   let printAllBelow = 0;
+
+  const settings = (): Settings => catalog.edition().settings;
+  const now = (): string => toInstant(ports.clock.nowMs());
 
   const noteStranded = (): void =>
     void store.dispatch(
@@ -83,8 +96,12 @@ export const createPrinting = (base: ServiceBase): Printing => {
   };
 
   const printAll = async (): Promise<void> => {
-    const oldest = (): number => ledger.head().reprintQueue[0]?.[0] ?? Infinity;
-    for (let serial = oldest(); serial < printAllBelow; serial = oldest()) {
+    const after = (serial: number): number => nextQueued(ledger.head(), serial);
+    for (
+      let serial = after(0);
+      serial < printAllBelow;
+      serial = after(serial)
+    ) {
       await runSlip({
         anyTicketId: ticketId(ledger.head().device.id, serial),
         whileQueued: [serial, serial],
@@ -121,25 +138,33 @@ export const createPrinting = (base: ServiceBase): Printing => {
     printReport: sheet =>
       oncePerTap(JSON.stringify(sheet), () =>
         queue.run({
-          print: send =>
-            send(reportDocument(sheet, catalog.edition().settings.template)),
+          print: send => send(reportDocument(sheet, settings().template)),
         }),
       ),
-    async printTestPage(typed = catalog.edition().settings.template) {
+    async printTestPage(typed = settings().template) {
       const template = printTemplateSchema.parse(typed);
-      const {currency} = catalog.edition().settings;
-      const at = toInstant(ports.clock.nowMs());
+      const {currency} = settings();
       await queue.run({
         handPaced: true,
         print: (send, printer) =>
-          send(testPageDocument({printer, currency, at}, template, wording)),
+          send(
+            testPageDocument({printer, currency, at: now()}, template, wording),
+          ),
       });
     },
-    queuedSlips: (limit, below) => readQueuePage(ledger, limit, below),
-    printAll() {
+    sampleSlip: template =>
+      saleSlipDocument(
+        sampleSlip(settings().currency, now(), wording),
+        template,
+        wording,
+      ),
+    queuedSlips: limit => readQueuePage(ledger, limit),
+    async printAll() {
       printAllBelow = ledger.head().nextSerial;
-      printingAll ??= printAll().finally(() => (printingAll = null));
-      return printingAll;
+      store.dispatch(printerChanged({printingAll: true}));
+      await printAll().finally(() =>
+        store.dispatch(printerChanged({printingAll: false})),
+      );
     },
     stopPrintAll() {
       printAllBelow = 0;
@@ -151,6 +176,13 @@ export const createPrinting = (base: ServiceBase): Printing => {
       await savePrinter(printerSettingsSchema.parse(printer));
       await queue.run({connectLimitMs: TIMEOUTS_MS.pair});
     },
+    configure: async changes =>
+      savePrinter(
+        printerSettingsSchema.parse({
+          ...ledger.head().device.printer,
+          ...changes,
+        }),
+      ),
     async forget() {
       await savePrinter(null);
       link.disconnect();

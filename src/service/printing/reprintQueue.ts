@@ -25,36 +25,39 @@ export interface QueuedSlip {
 export interface QueuePage {
   /** Newest first. */
   slips: QueuedSlip[];
-  /** Pass it as `below` for the next page. `null` on the last. */
-  nextBelow: number | null;
+  /** Older slips wait too. */
+  more: boolean;
 }
 
 export const isQueued = (head: Head, [from, to]: SerialRange): boolean =>
   head.reprintQueue.some(([first, last]) => first <= to && last >= from);
 
-const newestSerials = (head: Head, limit: number, below: number): number[] =>
-  removeRange(head.reprintQueue, [below, Infinity])
+/** `Infinity` when no later serial waits. */
+export const nextQueued = (head: Head, after: number): number =>
+  removeRange(head.reprintQueue, [0, after])[0]?.[0] ?? Infinity;
+
+const newestSerials = (head: Head, limit: number): number[] =>
+  head.reprintQueue
     .slice(-limit)
     .flatMap(([first, last]) =>
       numbersIn([Math.max(first, last - limit + 1), last]),
     )
     .slice(-limit);
 
-/** About `limit` tickets with serials under `below`. No sale is split between pages. */
+/** The sales of the newest `limit` tickets, each whole. Older ones are not read. */
 export const readQueuePage = async (
   ledger: Ledger,
   limit: number,
-  below = Infinity,
 ): Promise<QueuePage> => {
   const head = ledger.head();
   const idOf = (serial: number): string => ticketId(head.device.id, serial);
   const read = (serials: number[]): Promise<Ticket[]> =>
     ledger.records('tickets', serials.map(idOf));
 
-  const tickets = await read(newestSerials(head, limit, below));
+  const tickets = await read(newestSerials(head, limit));
   const [oldest] = tickets;
   if (!oldest) {
-    return {slips: [], nextBelow: null};
+    return {slips: [], more: false};
   }
   const restOfSale = numbersIn([oldest.saleId, oldest.serial - 1]).filter(
     serial => isQueued(head, [serial, serial]),
@@ -87,6 +90,6 @@ export const readQueuePage = async (
   );
   return {
     slips: await Promise.all(firstLines.reverse().map(slipOf)),
-    nextBelow: isQueued(head, [1, oldest.saleId - 1]) ? oldest.saleId : null,
+    more: isQueued(head, [1, oldest.saleId - 1]),
   };
 };
