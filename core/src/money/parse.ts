@@ -32,6 +32,12 @@ const LABELLED = new RegExp(
   'i',
 );
 
+// How a whole amount is closed in India, East Africa and Germany: 10/-, 50/=, 2,-.
+const NO_FRACTION = /(\d) ?(?:\/[-=]|[.,]-{1,2})/;
+
+// Cents, thousands and kilometres, which would pass for a currency's abbreviation.
+const OTHER_UNIT = /\d ?(?:¢|cts?|sen|gr|rb|jt|mil|km)$/i;
+
 /** Groups of three, or India's twos before a last three, with one kind of mark. */
 const GROUPED = /^[1-9]\d{0,2}([., ])(?:\d{2,3}\1)*\d{3}$/;
 
@@ -80,7 +86,7 @@ export const parseAmount = (
   {decimals}: Pick<Currency, 'decimals'>,
   marks: NumberMarks,
 ): number => {
-  const ascii = toAscii(typed);
+  const ascii = toAscii(typed).replace(NO_FRACTION, '$1');
   if (ascii === '') {
     throw new Refusal('required', 'Required');
   }
@@ -88,7 +94,7 @@ export const parseAmount = (
     throw new Refusal('amountNegative', 'An amount cannot be negative');
   }
   const number = LABELLED.exec(ascii)?.[1]?.trim();
-  if (number === undefined) {
+  if (number === undefined || OTHER_UNIT.test(ascii)) {
     throw invalid(typed);
   }
   const [whole, fraction] = splitDigits(number, typed, decimals, marks);
