@@ -121,12 +121,12 @@ export const rowsBelow = (
     report.error('noRows', {}, head.number);
   }
   return below.filter((row, index) => {
-    if (table.splitAtCommas && filledWidth(row.cells) > head.cells.length) {
+    if (table.splitAt && filledWidth(row.cells) > head.cells.length) {
       const value = shorten(filledCells(row).slice(-2).join(','), 40);
       report.error('rowTooWide', {value}, row.number);
       return false;
     }
-    if (index === below.length - 1 && isTotalRow(row)) {
+    if (index > 0 && index === below.length - 1 && isTotalRow(row)) {
       skipRow(row, report);
       return false;
     }

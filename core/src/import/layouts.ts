@@ -8,7 +8,7 @@ import {knownColumns, possibleHeaders} from './columns';
 import type {Header} from './columns';
 import type {Draft} from './drafts';
 import {missingPairColumns, readFarePairs} from './farePairs';
-import {isNameList, readNameList} from './nameList';
+import {isNameList, isPlaceWord, readNameList} from './nameList';
 import type {Report} from './report';
 import {readStopList} from './stopList';
 import type {Table} from './types';
@@ -57,9 +57,9 @@ export const layoutOf = (table: Table, currency: Currency): Layout | null => {
   if (triangle) {
     return chart(report => triangleGrid(triangle, table.title, report));
   }
-  // One known word further down may be a stop: "Station, North".
+  // A row with one known word may be a stop: "Station, North".
   const isNames = isNameList(table);
-  if (stops && (!isNames || stops.row === table.rows[0])) {
+  if (stops && !(isNames && stops.row.cells.some(isPlaceWord))) {
     return list(stops);
   }
   const [best] = headers;

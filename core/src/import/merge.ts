@@ -4,7 +4,7 @@ import type {FareMatrix, PackedRoute, Stop} from '../model';
 import {searchKey} from '../text';
 import {nameKey, visitKeys} from './cells';
 import {createReport} from './report';
-import type {ImportedRoute, Problem} from './types';
+import type {Brought, ImportedRoute, Problem} from './types';
 
 type Orders = (number | null)[];
 
@@ -69,12 +69,26 @@ const overlay = (fares: FareMatrix, newer: FareMatrix): FareMatrix => {
   return fares;
 };
 
+/** A route that comes without a file is taken whole, but for fares that it lacks. */
+const broughtBy = (route: ImportedRoute | PackedRoute): Brought =>
+  'brought' in route
+    ? route.brought
+    : {
+        stops: true,
+        fares: route.fares !== '',
+        coordinates: true,
+        radius: true,
+        code: true,
+        name: true,
+      };
+
 /** Changes in `existing` what the file brought, and keeps all else. */
 export const mergeRoute = (
   existing: PackedRoute,
-  imported: ImportedRoute,
+  imported: ImportedRoute | PackedRoute,
 ): {route: PackedRoute; problems: Problem[]} => {
-  const {brought} = imported;
+  const brought = broughtBy(imported);
+  const {fareMode, baseFare, perStageFare} = imported;
   const report = createReport();
   const route = existing.code;
   let {stages} = existing;
@@ -119,6 +133,7 @@ export const mergeRoute = (
       code: brought.code ? imported.code : existing.code,
       name: brought.name ? imported.name : existing.name,
       fareMode: brought.fares ? 'matrix' : existing.fareMode,
+      ...(fareMode === 'perStage' && {fareMode, baseFare, perStageFare}),
       updatedAt: imported.updatedAt,
       stages,
       fares: fares.pack(),

@@ -5,49 +5,54 @@ import type {Draft} from './drafts';
 import type {Report} from './report';
 import type {Row, Table} from './types';
 
-// Headings that are also what real stops are called.
-const PLACE_WORD = /^(station|place|halt)\b/i;
-
-const textOf = (row: Row): string => filledCells(row).join(', ');
+/** Whether a heading is also what real stops are called. */
+export const isPlaceWord = (cell: string): boolean =>
+  /^(station|place|halt)\b(?! name)/i.test(cell);
 
 const headingIndex = (rows: readonly Row[]): number =>
   rows
     .slice(0, TITLE_ROWS)
     .map(row => {
       const [only = '', other] = filledCells(row);
-      return !other && columnNamed(only) === 'stop' && !PLACE_WORD.test(only);
+      return !other && columnNamed(only) === 'stop' && !isPlaceWord(only);
     })
     .lastIndexOf(true);
 
 /** Whether a table is one column of names, some of which may hold commas. */
-export const isNameList = ({rows, splitAtCommas}: Table): boolean => {
+export const isNameList = ({rows, splitAt}: Table): boolean => {
   const body = rows.slice(headingIndex(rows) + 1);
   const split = body.map(filledCells).filter(cells => cells.length > 1);
   if (split.length > 0) {
-    return splitAtCommas && !split.some(cells => cells.some(isNumber));
+    return splitAt !== null && !split.some(cells => cells.some(isNumber));
   }
   return (
     new Set(body.map(row => filledWidth(row.cells))).size === 1 &&
-    body.filter(row => isNumber(textOf(row))).length * 2 < body.length
+    body.filter(row => row.cells.some(isNumber)).length * 2 < body.length
   );
 };
 
-/** A first row is a title when it alone has an empty row after it. */
-const hasTitle = (rows: readonly Row[]): boolean =>
-  rows.length > 2 &&
-  rows.slice(1).every((row, index) => {
-    const followsGap = row.number - (rows[index]?.number ?? 0) > 1;
-    return followsGap === (index === 0);
-  });
+/** Titles are comments, or a first row that alone has an empty row after it. */
+const titleCount = (rows: readonly Row[]): number => {
+  const comments = rows.findIndex(row => !row.cells[0]?.startsWith('# '));
+  const isSetApart =
+    rows.length > 2 &&
+    rows.slice(1).every((row, index) => {
+      const followsGap = row.number - (rows[index]?.number ?? 0) > 1;
+      return followsGap === (index === 0);
+    });
+  return Math.max(comments, isSetApart ? 1 : 0);
+};
 
-export const readNameList = ({rows, title}: Table, report: Report): Draft[] => {
+export const readNameList = (
+  {rows, title, splitAt}: Table,
+  report: Report,
+): Draft[] => {
+  const textOf = (row: Row): string => filledCells(row).join(`${splitAt} `);
   const heading = headingIndex(rows);
-  let body = rows.slice(heading + 1);
+  const start = heading < 0 ? titleCount(rows) : heading + 1;
+  const body = rows.slice(start);
   if (heading < 0) {
-    if (rows[0] && hasTitle(rows)) {
-      skipRow(rows[0], report);
-      body = rows.slice(1);
-    }
+    rows.slice(0, start).forEach(row => skipRow(row, report));
     const doubtful = body.find(
       (row, index) =>
         filledCells(row).length > 1 ||

@@ -44,6 +44,8 @@ const contentOf = (route: PackedRoute): string =>
     route.code,
     route.name,
     route.fareMode,
+    route.baseFare,
+    route.perStageFare,
     route.fares,
     route.stages.map(({name, lat, lng, radiusM}) => [name, lat, lng, radiusM]),
   ]);

@@ -92,7 +92,7 @@ export const readText = (text: string, job: Job): ImportedRoute[] => {
     source: job.options.name,
     title: titleOf(job.options.name),
     rows: readRows(delimited, job.report),
-    splitAtCommas: delimited.delimiter === ',',
+    splitAt: delimited.delimiter === '\t' ? null : delimited.delimiter,
   };
   return readTables([table], job);
 };

@@ -61,6 +61,6 @@ export interface Table {
   /** The name for a route that has none. */
   title: string;
   rows: Row[];
-  /** Whether a comma outside quotes has split a cell. */
-  splitAtCommas: boolean;
+  /** What the text was split at, where that may also stand inside a name or a number. */
+  splitAt: string | null;
 }

@@ -105,7 +105,7 @@ export const readWorkbook = async (
         number: index + 1,
         cells: values.map(textOf),
       })),
-      splitAtCommas: false,
+      splitAt: null,
     };
   });
   return readTables(tables, job);

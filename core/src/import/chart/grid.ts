@@ -1,7 +1,7 @@
-import {FareMatrix} from '../../model';
+import {FareMatrix, LIMITS} from '../../model';
 import type {Currency} from '../../model';
 import {createFareReader, isNoFare, looksLikeAmount} from '../amounts';
-import {cellAt} from '../cells';
+import {cellAt, isNumber} from '../cells';
 import {foldMirrors} from '../drafts';
 import type {Draft} from '../drafts';
 import type {Report} from '../report';
@@ -16,6 +16,12 @@ export interface Grid {
 
 /** How many rows and columns are enough to tell a chart by. */
 export const SAMPLE = 12;
+
+/** Enough to see that a chart has too many stops, without reading them all. */
+export const MOST_LABELS = LIMITS.stagesPerRoute * 2;
+
+export const isName = (cell: string): boolean =>
+  !isNoFare(cell) && !isNumber(cell);
 
 /** Whether there are amounts among the cells, and more of them than of words. */
 export const mostlyAmounts = (cells: readonly string[]): boolean => {

@@ -1,11 +1,10 @@
-import {LIMITS} from '../../model';
 import {looksLikeAmount} from '../amounts';
 import {cellAt, isNumber, isTotalRow, nameKey, visitKeys} from '../cells';
 import {TITLE_ROWS, columnNamed, skipRow} from '../columns';
 import {checkName, checkStageCount} from '../drafts';
 import type {Report} from '../report';
 import type {Row} from '../types';
-import {SAMPLE, mostlyAmounts} from './grid';
+import {MOST_LABELS, SAMPLE, isName, mostlyAmounts} from './grid';
 import type {Grid} from './grid';
 
 interface Label {
@@ -21,7 +20,6 @@ export interface HeadedChart {
   body: Row[];
 }
 
-const MOST_LABELS = LIMITS.stagesPerRoute * 2;
 const ASIDE = /^(kms?|distance|miles|total|notes?|remarks?|comments?)( kms?)?$/;
 
 const chartAt = (head: Row, body: Row[], side: number): HeadedChart | null => {
@@ -29,7 +27,7 @@ const chartAt = (head: Row, body: Row[], side: number): HeadedChart | null => {
     return null;
   }
   const sideNames = body.slice(0, MOST_LABELS).map(row => cellAt(row, side));
-  const sideKeys = new Set(sideNames.map(nameKey));
+  const sideKeys = new Set(sideNames.map(nameKey).filter(Boolean));
   const isOnSide = ({name}: Label): boolean => sideKeys.has(nameKey(name));
   let top = head.cells
     .slice(0, MOST_LABELS)
@@ -49,10 +47,10 @@ const chartAt = (head: Row, body: Row[], side: number): HeadedChart | null => {
     }));
   }
   const paired = top.filter(
-    label => isOnSide(label) && (isNumbered || !isNumber(label.name)),
+    label => isOnSide(label) && (isNumbered || isName(label.name)),
   );
   const isOneFare =
-    top.length === 1 && body.length === 1 && cellAt(head, side) === '';
+    top.length === 1 && body.length === 1 && side === 0 && head.cells[0] === '';
   const cells = body
     .slice(0, SAMPLE)
     .flatMap(row =>

@@ -4,7 +4,7 @@ import {TITLE_ROWS, skipRow} from '../columns';
 import {checkName, checkStageCount} from '../drafts';
 import type {Report} from '../report';
 import type {Row} from '../types';
-import {SAMPLE, mostlyAmounts} from './grid';
+import {MOST_LABELS, SAMPLE, isName, mostlyAmounts} from './grid';
 import type {Grid} from './grid';
 
 /** A chart with no header: each row names its stop on the diagonal. */
@@ -14,8 +14,6 @@ export interface Triangle {
   left: number;
   notes: Row[];
 }
-
-const isName = (cell: string): boolean => !isNoFare(cell) && !isNumber(cell);
 
 /** Where each row is a name and then one more fare, moves the names to the diagonal. */
 const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
@@ -66,13 +64,27 @@ const triangleFrom = (written: Row[]): Triangle | null => {
   return isTriangle ? {body, left, notes: rows.slice(end + 1)} : null;
 };
 
+/** "Km 5" may be a name, and "P15" a fare, so such cells count for less. */
+const nameScore = ({body, left}: Triangle): number =>
+  body
+    .map((row, index) => cellAt(row, left + index))
+    .filter(isName)
+    .reduce((score, cell) => score + (looksLikeAmount(cell) ? 1 : 2), 0);
+
+/** Starting at a title, the diagonal runs through fewer names than the true one does. */
 export const findTriangle = (rows: readonly Row[]): Triangle | null => {
+  let best: Triangle | null = null;
+  let mostNames = -1;
   for (let start = 0; start < Math.min(TITLE_ROWS, rows.length); start++) {
-    if (triangleFrom(rows.slice(start, start + SAMPLE))) {
-      return triangleFrom(rows.slice(start));
+    const found =
+      triangleFrom(rows.slice(start, start + SAMPLE)) &&
+      triangleFrom(rows.slice(start, start + MOST_LABELS));
+    if (found && nameScore(found) > mostNames) {
+      best = found;
+      mostNames = nameScore(found);
     }
   }
-  return null;
+  return best;
 };
 
 export const triangleGrid = (

@@ -1,3 +1,4 @@
+import {countMissing, fillByStages} from '../../fareGrid';
 import {createFareReader, withCertainPoint} from '../../import/amounts';
 import {entryOf} from '../../import/collections';
 import {FareMatrix} from '../../model';
@@ -142,11 +143,7 @@ const readRules = (
   return {prices, ruled};
 };
 
-const priceRides = (
-  {line, stops}: Pattern,
-  prices: Prices,
-  otherwise: number,
-): FareMatrix => {
+const priceRides = ({line, stops}: Pattern, prices: Prices): FareMatrix => {
   const scopes = [ANY, line.agencyId].flatMap(agencyId =>
     [ANY, line.id].flatMap(
       routeId => prices.get(scopeKey(agencyId, routeId)) ?? [],
@@ -173,11 +170,10 @@ const priceRides = (
           lowest = Math.min(lowest, plain ?? Infinity, zoned ?? Infinity);
         }
       }
-      const amount = lowest === Infinity ? otherwise : lowest;
       matrix.set(
         start + 1,
         start + step + 2,
-        amount === Infinity ? null : amount,
+        lowest === Infinity ? null : lowest,
       );
     });
   });
@@ -199,22 +195,34 @@ export const readPricing = (
     }
     return null;
   }
-  const flatByAgency = new Map<string, number>();
+  // Beside fares that have rules, one that has none is often a pass or a concession.
+  const flatFares = [...fares.values()]
+    .flatMap(fare =>
+      fare.amount === null || ruled.has(fare)
+        ? []
+        : [{...fare, amount: fare.amount}],
+    )
+    .sort((a, b) => a.amount - b.amount);
   const ruledAgencies = new Set([...ruled].map(({agencyId}) => agencyId));
-  for (const fare of fares.values()) {
-    if (fare.amount !== null && !ruled.has(fare)) {
-      keepLowest(flatByAgency, fare.agencyId, fare.amount);
-      if (ruledAgencies.has(fare.agencyId)) {
-        report.warn('fareWithoutRules', {fare: fare.id}, fare.row);
-      }
-    }
-  }
-  const flatFare = (agencyId: string): number =>
-    flatByAgency.get(agencyId) ?? Infinity;
-  return pattern =>
-    priceRides(
-      pattern,
-      prices,
-      Math.min(flatFare(ANY), flatFare(pattern.line.agencyId)),
+  const unwarned = new Set(
+    flatFares.filter(({agencyId}) => ruledAgencies.has(agencyId)),
+  );
+
+  return pattern => {
+    const matrix = priceRides(pattern, prices);
+    const flat = flatFares.find(({agencyId}) =>
+      [ANY, pattern.line.agencyId].includes(agencyId),
     );
+    if (!flat || countMissing(matrix) === 0) {
+      return matrix;
+    }
+    if (unwarned.delete(flat)) {
+      report.warn('fareWithoutRules', {fare: flat.id}, flat.row);
+    }
+    return fillByStages(
+      matrix,
+      {baseFare: flat.amount, perStageFare: 0},
+      'missing',
+    );
+  };
 };

@@ -134,7 +134,7 @@ export const openFeed = (
         }
       },
     );
-    if (!header && delimited.text.trim() !== '') {
+    if (!header && (REQUIRED.includes(file) || delimited.text.trim() !== '')) {
       throw here.refusal('columnMissing', {column: key}, 1);
     }
     bytesRead += entry.size;
