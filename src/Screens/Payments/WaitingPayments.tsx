@@ -17,8 +17,13 @@ import {selectWaitingPayments} from '../../redux/walletSlice';
 import type {WaitingPayment} from '../../redux/walletSlice';
 import {useSaleWords} from './useSaleWords';
 
-const isStuck = ({progress}: WaitingPayment): boolean =>
-  progress.phase === 'timedOut' || progress.phase === 'unissued';
+const phaseOf = ({
+  progress: {phase},
+}: WaitingPayment): 'waiting' | 'timedOut' | 'unissued' =>
+  phase === 'timedOut' || phase === 'unissued' ? phase : 'waiting';
+
+const isStuck = (payment: WaitingPayment): boolean =>
+  phaseOf(payment) !== 'waiting';
 
 const STUCK = {icon: 'clock-alert-outline', tone: 'warning'} as const;
 const POLLING = {icon: 'wallet-outline', tone: 'primary'} as const;
@@ -85,7 +90,6 @@ const Pill = ({payments}: {payments: WaitingPayment[]}): ReactNode => {
       <Sheet
         visible={listing}
         title={t('wallet.waitingTitle')}
-        subtitle={t('wallet.waitingAdvice')}
         onClose={() => setListing(false)}>
         <View>
           <Divided>
@@ -94,7 +98,7 @@ const Pill = ({payments}: {payments: WaitingPayment[]}): ReactNode => {
                 key={payment.ref}
                 {...(isStuck(payment) ? STUCK : POLLING)}
                 title={words.ride(payment.sale)}
-                subtitle={t(`wallet.phases.${payment.progress.phase}`)}
+                subtitle={t(`wallet.phases.${phaseOf(payment)}`)}
                 value={words.money(payment.sale.total)}
                 onPress={() => open(payment)}
               />

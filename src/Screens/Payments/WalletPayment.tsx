@@ -18,7 +18,7 @@ export const WalletPayment = ({
   const {wallet} = useServices();
   const confirm = useConfirm();
   const words = useSaleWords();
-  const {payment, progress, finished, retry, cash} = useWalletPayment(
+  const {payment, sale, progress, finished, retry, cash} = useWalletPayment(
     route.params,
   );
   const underWay =
@@ -80,20 +80,18 @@ export const WalletPayment = ({
           )}
         </Row>
       }>
-      {(payment || underWay) && (
-        <View style={styles.sale}>
-          <Text
-            variant="display"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit>
-            {payment && words.money(payment.sale.total)}
-          </Text>
-          <Text variant="label" color="muted" align="center" numberOfLines={1}>
-            {payment && words.ride(payment.sale)}
-          </Text>
-        </View>
-      )}
+      <View style={styles.sale}>
+        <Text
+          variant="display"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit>
+          {sale && words.money(sale.total)}
+        </Text>
+        <Text variant="label" color="muted" align="center" numberOfLines={1}>
+          {sale && words.ride(sale)}
+        </Text>
+      </View>
       {progress.phase === 'preparing' || progress.phase === 'waiting' ? (
         <PaymentCode qr={payment?.qr ?? null} progress={progress} />
       ) : (

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import type {SaleDraft} from '@farestub/core/fares';
+import type {PricedSale, SaleDraft} from '@farestub/core/fares';
 import {
   useAction,
   useAppDispatch,
@@ -18,6 +18,8 @@ export type WalletRequest = {draft: SaleDraft} | {ref: string};
 
 interface WalletFlow {
   payment: WaitingPayment | undefined;
+  /** Priced even when no payment could start, since cash is then offered. */
+  sale: PricedSale | null;
   progress: Progress;
   /** Paid, sold for cash or cancelled. */
   finished: boolean;
@@ -32,6 +34,7 @@ export const useWalletPayment = (request: WalletRequest): WalletFlow => {
   const [draft] = useState('draft' in request ? request.draft : null);
   const [ref, setRef] = useState('ref' in request ? request.ref : null);
   const [unsaved, setUnsaved] = useState<Progress>({phase: 'preparing'});
+  const [quoted, setQuoted] = useState<PricedSale | null>(null);
   const [soldForCash, setSoldForCash] = useState(false);
   /** The reference, once it is known whether one was saved. */
   const saved = useRef(Promise.resolve(ref));
@@ -44,6 +47,7 @@ export const useWalletPayment = (request: WalletRequest): WalletFlow => {
         setRef(started);
         return started;
       } catch (error) {
+        setQuoted(draft && (await selling.quote(draft).catch(() => null)));
         haptics.play('warning');
         setUnsaved({phase: 'unavailable', error});
         return null;
@@ -88,6 +92,7 @@ export const useWalletPayment = (request: WalletRequest): WalletFlow => {
 
   return {
     payment,
+    sale: payment?.sale ?? quoted,
     progress: payment?.progress ?? unsaved,
     finished: soldForCash || (ref !== null && !payment && !cash.busy),
     retry: () => (ref === null ? save() : wallet.retry(ref)),
