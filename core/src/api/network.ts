@@ -136,6 +136,8 @@ export const importRoutes = endpoint({
   body: z.object({
     /** Counts what would change, and changes nothing. */
     dryRun: z.boolean(),
+    /** The `configVersion` previewed: 409 `staleVersion` if one of these routes changed since. */
+    basedOn: countField.optional(),
     groups: z.array(routeGroupSchema).max(LIMITS.groups),
     routes: z.array(packedRouteSchema).min(1).max(LIMITS.routes),
   }),

@@ -64,7 +64,7 @@ export const getConfig = endpoint({
   method: 'GET',
   path: '/config',
   summary: 'What changed in the configuration after a version',
-  access: ['staff', 'device'],
+  access: ['staff', 'device', 'admin'],
   query: z.object({
     since: z.coerce.number().int().min(0).max(LIMITS.counter).default(0),
   }),

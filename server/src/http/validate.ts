@@ -30,7 +30,11 @@ function* partsOf(schema: z.core.$ZodType, value: unknown): Generator<Part> {
     for (const [index, item] of value.entries()) {
       yield [index, schema.element, item];
     }
-  } else if (schema instanceof z.ZodObject) {
+  } else if (
+    schema instanceof z.ZodObject &&
+    value &&
+    typeof value === 'object'
+  ) {
     for (const [key, field] of Object.entries(schema.shape)) {
       yield [key, field, Object(value)[key]];
     }

@@ -2,6 +2,13 @@ import {Refusal} from '@farestub/core/refusal';
 import {isDeepStrictEqual} from 'node:util';
 import {HttpError} from '../http/errors';
 
+export const staleVersion = (deed: string): HttpError =>
+  new HttpError(
+    409,
+    'staleVersion',
+    `Someone else has ${deed}. Reload, then make your change again`,
+  );
+
 /** Refuses a save that would overwrite a change its author has not seen. */
 export const assertVersion = (
   what: string,
@@ -9,11 +16,7 @@ export const assertVersion = (
   stored: number | null = null,
 ): void => {
   if (read !== stored) {
-    throw new HttpError(
-      409,
-      'staleVersion',
-      `Someone else has ${stored === null ? 'deleted' : 'changed'} ${what}. Reload, then make your change again`,
-    );
+    throw staleVersion(`${stored === null ? 'deleted' : 'changed'} ${what}`);
   }
 };
 

@@ -101,6 +101,23 @@ it('applies whole or not at all', async () => {
   });
 });
 
+it('overwrites no edit made since its preview', async () => {
+  const {version: basedOn} = await office.saveRoute();
+  const apply = baseFare =>
+    office.ask(importRoutes, {
+      body: {
+        dryRun: false,
+        groups: [],
+        routes: [testRoute({baseFare})],
+        basedOn,
+      },
+    });
+  await office.saveRoute({id: 'unrelated'});
+  expect(await apply(1400)).toMatchObject({changed: 1});
+  expect(await apply(1400)).toMatchObject({unchanged: 1});
+  expect(await outcomeOf(apply(1500))).toBe('409 staleVersion');
+});
+
 it('takes a gzipped body', async () => {
   const response = await fetch(server.url + importRoutes.path, {
     method: 'POST',

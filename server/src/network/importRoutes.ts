@@ -5,7 +5,7 @@ import {Refusal} from '@farestub/core/refusal';
 import {searchKey} from '@farestub/core/text';
 import {toInstant} from '@farestub/core/time';
 import type {ConfigEdit} from '../operators/configVersion';
-import {assertAtMost, isSame} from './guards';
+import {assertAtMost, isSame, staleVersion} from './guards';
 import {currentSettings} from './history';
 import {
   assertGroupKnown,
@@ -20,6 +20,7 @@ import {writeSettings} from './settings';
 
 interface Import {
   dryRun: boolean;
+  basedOn?: number;
   groups: RouteGroup[];
   routes: PackedRoute[];
 }
@@ -43,24 +44,18 @@ const mergeGroups = (existing: RouteGroup[], incoming: RouteGroup[]) => {
 const stageNames = (route: PackedRoute): string[] =>
   route.stages.map(stage => searchKey(stage.name));
 
-/** Keeps what the operator has entered and the file does not bring. */
-const mergeRoute = (
+/** Keeps the group and fares that the operator has set, where none are brought. */
+const overStored = (
   stored: PackedRoute,
   incoming: PackedRoute,
 ): PackedRoute => {
-  const route = {...incoming, groupId: incoming.groupId ?? stored.groupId};
-  if (!isSame(stageNames(stored), stageNames(incoming))) {
-    return route;
-  }
-  const {fareMode, baseFare, perStageFare, fares} = hasFares(incoming)
-    ? incoming
-    : stored;
-  const stages = incoming.stages.map((stage, index) =>
-    stage.lat === null
-      ? {...stage, ...stored.stages[index], name: stage.name}
-      : stage,
-  );
-  return {...route, fareMode, baseFare, perStageFare, stages, fares};
+  const keepsFares =
+    !hasFares(incoming) && isSame(stageNames(stored), stageNames(incoming));
+  const {fareMode, baseFare, perStageFare, fares} = keepsFares
+    ? stored
+    : incoming;
+  const groupId = incoming.groupId ?? stored.groupId;
+  return {...incoming, groupId, fareMode, baseFare, perStageFare, fares};
 };
 
 const assertDistinct = (routes: PackedRoute[]): void => {
@@ -75,7 +70,7 @@ const assertDistinct = (routes: PackedRoute[]): void => {
 
 export const importRoutes = async (
   edit: ConfigEdit,
-  {dryRun, ...file}: Import,
+  {dryRun, basedOn = Infinity, ...file}: Import,
   nowMs: number,
 ): Promise<ImportCounts> => {
   assertDistinct(file.routes);
@@ -102,11 +97,15 @@ export const importRoutes = async (
         updatedAt: toInstant(nowMs),
       };
       assertGroupKnown(incoming, groups);
-      const stored = known.find(({id}) => id === given.id);
-      const route = stored ? mergeRoute(stored, incoming) : incoming;
+      const {route: stored, version = 0} =
+        known.find(({route}) => route.id === given.id) ?? {};
+      const route = stored ? overStored(stored, incoming) : incoming;
       if (stored && isSameRoute(stored, route)) {
         counts.unchanged++;
         continue;
+      }
+      if (version > basedOn) {
+        throw staleVersion(`changed route ${route.code}`);
       }
       counts[stored ? 'changed' : 'added']++;
       if (stored && hasFares(stored) && !hasFares(route)) {

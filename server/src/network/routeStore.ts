@@ -47,16 +47,14 @@ const listedAs = (route: PackedRoute) => {
   };
 };
 
-export const readRoutes = async (
+export const readRoutes = (
   {tx, operatorId}: ConfigEdit,
   ids: string[],
-): Promise<PackedRoute[]> => {
-  const rows = await tx
-    .select({route: storedRoute})
+): Promise<SavedRoute[]> =>
+  tx
+    .select({route: storedRoute, version: routes.version})
     .from(routes)
     .where(and(eq(routes.operatorId, operatorId), inArray(routes.id, ids)));
-  return rows.map(row => row.route);
-};
 
 export const writeRoutes = async (
   {tx, operatorId, newVersion}: ConfigEdit,

@@ -80,7 +80,7 @@ const ungroupRoutes = async (
     const batch = await readRoutes(edit, ids);
     await writeRoutes(
       edit,
-      batch.map(route => ({...route, groupId: null, updatedAt})),
+      batch.map(({route}) => ({...route, groupId: null, updatedAt})),
     );
   }
 };
