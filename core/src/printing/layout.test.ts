@@ -71,11 +71,14 @@ describe('layout', () => {
       textsOf(
         row('Cash', 'P34.00', {note: '2 tickets'}),
         row('Baclaran Terminal', 'P34.00', {note: '12 on, 10 off'}),
+        row('6:00 AM R1 Terminal - Harbor', 'P48.00', {note: '#1-2'}),
       ),
     ).toEqual([
       'Cash (2 tickets)          P34.00',
       'Baclaran Terminal         P34.00',
       '  12 on, 10 off',
+      '6:00 AM R1 Terminal - Harbor',
+      '  #1-2                    P48.00',
     ]);
   });
 

@@ -41,6 +41,9 @@ const wrapRow = (
   }
   const labelLines = wrap(label, columns);
   const last = labelLines.pop() ?? '';
+  if (note && !fitsBeside(last) && fitsBeside(NOTE_INDENT + note)) {
+    return [...labelLines, last, beside(NOTE_INDENT + note)];
+  }
   const valueLines =
     fitsBeside(last) || value === ''
       ? [beside(last)]
