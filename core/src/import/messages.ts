@@ -86,6 +86,8 @@ export const PROBLEM_MESSAGES = {
   idRepeated: '{{column}} "{{value}}" is there twice. The first was used.',
   sequenceRepeated:
     'Trip "{{trip}}" has stop_sequence {{value}} twice. Those stops keep the order of their rows.',
+  zonesAlike:
+    '"{{zone}}" and "{{other}}" are two fare zones. If they are one, spell it one way.',
   fareWithoutRules:
     'Fare "{{fare}}" has no rule, so it is used only where no other fare applies.',
   faresV2Ignored:

@@ -165,6 +165,19 @@ test('another currency blocks the import, and both are named', async () => {
 });
 
 test.each([
+  [
+    'warning zonesAlike 3',
+    {'stops.txt': files['stops.txt'].replace('town', 'TOWN')},
+  ],
+  [
+    'error cellEmpty 2',
+    {
+      'fare_attributes.txt': files['fare_attributes.txt'].replace(
+        '13.00',
+        'n/a',
+      ),
+    },
+  ],
   ['error feedFileMissing', {'trips.txt': null}],
   ['error columnMissing 1', {'trips.txt': 'trip_id\nout1'}],
   ['error columnMissing 1', {'routes.txt': ''}],

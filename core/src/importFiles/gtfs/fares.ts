@@ -1,5 +1,10 @@
 import {countMissing, fillByStages} from '../../fareGrid';
-import {createFareReader, withCertainPoint} from '../../import/amounts';
+import {
+  createFareReader,
+  isNoFare,
+  withCertainPoint,
+} from '../../import/amounts';
+import {nameKey} from '../../import/cells';
 import {entryOf} from '../../import/collections';
 import {FareMatrix} from '../../model';
 import type {Currency} from '../../model';
@@ -46,11 +51,11 @@ const readFares = (
   feed.read('fare_attributes.txt', (field, row) => {
     const id = field('fare_id');
     const price = field('price');
-    const code = field('currency_type').toUpperCase() || currency.code;
+    const code = nameKey(field('currency_type')).toUpperCase() || currency.code;
     let amount: number | null = null;
     if (code !== currency.code) {
       entryOf(foreignRows, code, () => row);
-    } else if (price === '') {
+    } else if (isNoFare(price)) {
       report.error('cellEmpty', {column: 'price'}, row);
     } else {
       amount = readFare(withCertainPoint(price), row);

@@ -114,7 +114,9 @@ export const openFeed = (
           progress(bytesRead + entry.size * Math.min(1, fraction));
         }
         if (!header) {
-          const names = cells.map(cell => cleanCell(cell).toLowerCase());
+          const names = cells.map(cell =>
+            cleanCell(cell).toLowerCase().replaceAll(' ', '_'),
+          );
           const column = COLUMNS[file].find(name => !names.includes(name));
           if (column && column !== key) {
             throw here.refusal('columnMissing', {column}, number);

@@ -1,4 +1,4 @@
-import {shorten} from '../../import/cells';
+import {nameKey, shorten} from '../../import/cells';
 import {entryOf} from '../../import/collections';
 import {readCoordinates} from '../../import/coordinates';
 import {LIMITS} from '../../model';
@@ -21,6 +21,14 @@ export const readStops = (feed: Feed): ((id: string) => FeedStop | null) => {
     parent: field('parent_station'),
   }));
   const {warn} = feed.reportOn('stops.txt');
+
+  const spellings = new Map<string, string>();
+  rows.forEach(({zone, row}) => {
+    const other = entryOf(spellings, nameKey(zone), () => zone);
+    if (other !== zone) {
+      warn('zonesAlike', {zone, other}, row);
+    }
+  });
 
   const resolve = (id: string): FeedStop | null => {
     const own = rows.get(id);
