@@ -6,7 +6,17 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/portal/',
   plugins: [react()],
-  // The server's content security policy takes no inlined fonts.
-  build: {assetsInlineLimit: 0},
+  build: {
+    rolldownOptions: {
+      output: {
+        // These change less often than the portal, so browsers can keep them.
+        codeSplitting: {
+          groups: [
+            {name: 'react', test: /node_modules[\\/]react(-dom|-router)?[\\/]/},
+          ],
+        },
+      },
+    },
+  },
   worker: {format: 'es'},
 });

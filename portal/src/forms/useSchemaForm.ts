@@ -32,8 +32,10 @@ export const useSchemaForm = <
   onSubmit,
 }: SchemaFormOptions<Values, Schema>): SchemaForm<Values> => {
   const [problem, setProblem] = useState<string>();
+  // The API's answers are frozen, and Mantine's own copies of them would be too.
+  const [thawed] = useState(() => structuredClone(initialValues));
   const form = useForm<Values>({
-    initialValues,
+    initialValues: thawed,
     validate: zod4Resolver(schema, {errorPriority: 'first'}),
   });
 

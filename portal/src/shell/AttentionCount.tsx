@@ -14,7 +14,7 @@ export const AttentionCount = (): ReactNode => {
   const open = data?.open ?? 0;
   return (
     open > 0 && (
-      <Badge color="red" px={8} ml="auto">
+      <Badge color="red" px={8} ml="auto" mr={-4}>
         {open > 99 ? '99+' : open}
       </Badge>
     )

@@ -51,7 +51,7 @@
   gap: 0.625rem;
   align-items: center;
   min-height: 2.125rem;
-  padding: 0 0.375rem 0 0.75rem;
+  padding: 0 0.75rem;
   border-radius: 0.625rem;
   color: var(--mantine-color-gray-text);
   font-size: 0.875rem;

@@ -1,9 +1,10 @@
-import {Box, Button, Drawer, Group, Text} from '@mantine/core';
+import {Box, Button, Drawer, Group, Text, VisuallyHidden} from '@mantine/core';
 import {useDidUpdate, useDisclosure, useMediaQuery} from '@mantine/hooks';
-import {IconMenu2} from '@tabler/icons-react';
+import {IconAlertTriangle, IconMenu2} from '@tabler/icons-react';
 import {useRef} from 'react';
 import type {ReactNode} from 'react';
 import {
+  NavLink,
   Outlet,
   ScrollRestoration,
   useLocation,
@@ -11,6 +12,7 @@ import {
 } from 'react-router';
 import {IconButton} from '../components/IconButton';
 import {useAccount} from '../session/account';
+import {AttentionCount} from './AttentionCount';
 import {Brand} from './Brand';
 import classes from './Shell.module.css';
 import {Sidebar} from './Sidebar';
@@ -25,6 +27,11 @@ const TopBar = (): ReactNode => {
       <Text size="sm" fw={600} c="dimmed" ml="auto" truncate>
         {operator.name}
       </Text>
+      <NavLink to="/attention" className={`mantine-focus-auto ${classes.link}`}>
+        <IconAlertTriangle size={19} aria-hidden />
+        <VisuallyHidden>Needs attention</VisuallyHidden>
+        <AttentionCount />
+      </NavLink>
       <Drawer.Root opened={isOpen} onClose={close} size="18rem">
         <Drawer.Overlay />
         <Drawer.Content aria-label="Menu">

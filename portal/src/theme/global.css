@@ -26,6 +26,15 @@ select {
   --input-bg: var(--fs-card);
 }
 
+.mantine-Input-input:focus {
+  outline: 2px solid var(--input-bd);
+  outline-offset: -1px;
+}
+
+.mantine-Popover-dropdown {
+  box-shadow: var(--mantine-shadow-lg);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
   font-weight: 600;

@@ -43,11 +43,14 @@ export const theme = createTheme({
     Modal: {
       defaultProps: {
         centered: true,
+        overlayProps: {color: DARK.page, backgroundOpacity: 0.55},
         radius: 'lg',
         padding: 'lg',
         closeButtonProps: {'aria-label': 'Close', size: 'lg'},
       },
     },
+    // It is a <header>, which would count as a second page banner.
+    ModalHeader: {defaultProps: {role: 'none'}},
     SegmentedControl: {
       defaultProps: {color: 'brand', radius: 10, withItemsBorders: false},
     },

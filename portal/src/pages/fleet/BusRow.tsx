@@ -16,9 +16,9 @@ const Figure = ({
   children: ReactNode;
 }): ReactNode => (
   <div>
-    <Text component="div" fw={800} lh="1.625rem">
+    <Group justify="flex-end" fw={800} h={28}>
       {children}
-    </Text>
+    </Group>
     <Text size="xs" c="dimmed">
       {note}
     </Text>

@@ -43,6 +43,16 @@
   min-width: 0;
 }
 
+.stage {
+  position: relative;
+  display: flex;
+  gap: 0.5rem;
+  align-items: baseline;
+  width: fit-content;
+  max-width: 100%;
+  margin-bottom: 2px;
+}
+
 .track {
   position: relative;
   height: 1.75rem;
@@ -64,8 +74,11 @@
 }
 
 @media (prefers-reduced-motion: no-preference) {
-  .marker {
-    transition: left 600ms;
+  .marker,
+  .stage {
+    transition:
+      left 600ms,
+      translate 600ms;
   }
 }
 

@@ -35,14 +35,16 @@ export const LineDiagram = ({bus}: {bus: Bus}): ReactNode => {
       className={classes.line}
       role="img"
       aria-label={`At ${names[here]}, stage ${here + 1} of ${names.length} from ${names[0]} to ${names[last]}`}>
-      <Group gap="xs" wrap="nowrap" justify="space-between">
+      <div
+        className={classes.stage}
+        style={{left: along(here), translate: `-${along(here)}`}}>
         <Text size="sm" fw={700} truncate>
           {names[here]}
         </Text>
         <Text size="xs" c="dimmed" flex="none">
-          Stage {here + 1} of {names.length}
+          {here + 1} of {names.length}
         </Text>
-      </Group>
+      </div>
       <div className={classes.track}>
         <svg>
           <line

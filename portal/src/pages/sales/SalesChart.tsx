@@ -53,6 +53,7 @@ export const SalesChart = ({report, filter, height}: Props): ReactNode => {
   const ticks = new Map(bars.map(({name, tick}) => [name, tick]));
   const names = {tickFormatter: (name: string) => ticks.get(name) ?? name};
   const amounts = {
+    niceTicks: 'snap125' as const,
     tickFormatter: (amount: number) => format.roughMoney(amount, currency),
   };
 
@@ -74,6 +75,7 @@ export const SalesChart = ({report, filter, height}: Props): ReactNode => {
           : {...names, width: 'auto', interval: 0}
       }
       gridAxis={isTimeline ? 'x' : 'y'}
+      gridProps={{yAxisId: 'left'}}
       gridColor="var(--fs-border)"
       strokeDasharray="0"
       tickLine="none"
