@@ -13,12 +13,13 @@ import {TODAY} from '../../support/payments';
 import {aBatch} from '../../support/records';
 import {PESO, testRoute} from '../../support/routes';
 import {testPass} from '../../support/serverNetwork';
-import {MERCHANT} from './world';
 import type {World} from './world';
 
 export type Case = [Endpoint, {params?: object; query?: object; body?: object}];
 
 const NEW_PASSWORD = 'another long password';
+const OTHER_MERCHANT_QR =
+  '00020101021128440011ph.ppmi.p2m0111XMPLPHM0XXX0310SAMPLE00025204413153036085802PH5905OTHER6006MANILA63047454';
 const PERIOD = {query: {from: TODAY, to: TODAY}};
 const SPARE = {params: {id: 'spare'}};
 const STRANGER = {email: 'stranger@example.com'};
@@ -141,7 +142,7 @@ export const guardedCases = (world: World): Case[] => {
       payments.createPaymentQr,
       {body: {ref, tripId: ids.trip, amount: world.amount, currency: PESO}},
     ],
-    [payments.setMerchant, MERCHANT],
+    [payments.setMerchant, {body: {qrText: OTHER_MERCHANT_QR}}],
     [phone.verifyPinCode, {body: {code: world.pinCode}}],
     ...plain(
       phone.requestPinCode,

@@ -24,7 +24,6 @@ const AMOUNT = 86_421_357;
 
 /** Finds a world's names, money or merchant in an answer. */
 export const MARKED = /Confidential|864213\.?57|HABAGAT/;
-export const MERCHANT = {body: {qrText: SAMPLE_MERCHANT_QR}};
 
 /** An operator with one token of each kind. */
 export const signedInOperator = async (server: TestServer, name: string) => {
@@ -96,7 +95,7 @@ export const buildWorld = async (server: TestServer) => {
     {body: make.aBatch(records, {sentAt: NOW})},
     tokens.device,
   );
-  const bank = await ask(setMerchant, MERCHANT);
+  const bank = await ask(setMerchant, {body: {qrText: SAMPLE_MERCHANT_QR}});
   const payment = {
     ref: attempt.id,
     tripId: trip.id,
