@@ -127,12 +127,16 @@ export const countTicket = (
     };
   }
   const add = (tally: Tally): Tally => addTally(tally, tallyOf(ticket), times);
+  const byPayment = {...totals.byPayment};
+  byPayment[payment] = add(byPayment[payment]);
+  const byType = {...totals.byType};
+  byType[type] = add(byType[type]);
   return {
     ...totals,
     sales: add(totals.sales),
     passengers: totals.passengers + passengersOf(ticket) * times,
-    byPayment: {...totals.byPayment, [payment]: add(totals.byPayment[payment])},
-    byType: {...totals.byType, [type]: add(totals.byType[type])},
+    byPayment,
+    byType,
     duplicates,
     unprinted: totals.unprinted + (ticket.printed ? 0 : times),
     mistakes: totals.mistakes + (ticket.mistake === null ? 0 : times),

@@ -37,11 +37,13 @@ export const addStageTally = (
   a: StageTally,
   b: StageTally,
   times = 1,
-): StageTally => ({
-  ...addTally(a, b, times),
-  boarded: a.boarded + b.boarded * times,
-  alighted: a.alighted + b.alighted * times,
-});
+): StageTally => {
+  // The server runs this twice a ticket, and V8 is slow to add fields after a spread.
+  const {tickets, qty, amount} = addTally(a, b, times);
+  const boarded = a.boarded + b.boarded * times;
+  const alighted = a.alighted + b.alighted * times;
+  return {tickets, qty, amount, boarded, alighted};
+};
 
 const count = (
   figures: TripFigures,

@@ -12,11 +12,13 @@ type Reader = (totals: Totals) => number;
 const recordOf = <Name extends string, Value>(
   names: readonly Name[],
   valueOf: (name: Name) => Value,
-): Record<Name, Value> =>
-  Object.fromEntries(names.map(name => [name, valueOf(name)])) as Record<
-    Name,
-    Value
-  >;
+): Record<Name, Value> => {
+  const record = {} as Record<Name, Value>;
+  for (const name of names) {
+    record[name] = valueOf(name);
+  }
+  return record;
+};
 
 const tallyReaders = (
   name: TallyName,

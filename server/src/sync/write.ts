@@ -28,21 +28,23 @@ const tripRows = ({
   trip === null || (trip === before?.trip && figures === before.figures)
     ? []
     : [
-        {
-          ...trip,
-          ...bySum(name => sumOf(figures.totals, name)),
-          operatorId: sender.operatorId,
-          deviceKey: sender.deviceKey,
-          // `synced` is the phone's own note that it has nothing more to send.
-          status: trip.status === 'open' ? 'open' : 'closed',
-          onBoard: loadOf(trip, figures).onBoard,
-          firstSerial: figures.serials?.first ?? null,
-          lastSerial: figures.serials?.last ?? null,
-          searchText: searchTextOf(
-            trip.vehicleNo,
-            `${trip.routeCode} ${trip.routeName} ${trip.staffName}`,
-          ),
-        },
+        Object.assign(
+          bySum(name => sumOf(figures.totals, name)),
+          trip,
+          {
+            operatorId: sender.operatorId,
+            deviceKey: sender.deviceKey,
+            // `synced` is the phone's own note that it has nothing more to send.
+            status: trip.status === 'open' ? 'open' : 'closed',
+            onBoard: loadOf(trip, figures).onBoard,
+            firstSerial: figures.serials?.first ?? null,
+            lastSerial: figures.serials?.last ?? null,
+            searchText: searchTextOf(
+              trip.vehicleNo,
+              `${trip.routeCode} ${trip.routeName} ${trip.staffName}`,
+            ),
+          } as const,
+        ),
       ];
 
 /** At most two statements a table, in one round trip. */
