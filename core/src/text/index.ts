@@ -25,3 +25,18 @@ export const createSearch = <Item>(
       .map(({item}) => item);
   };
 };
+
+/** Sorts as people count, R2 before R10, without `localeCompare`, which is slow under Hermes. */
+export const sortNaturally = <Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): Item[] =>
+  items
+    .map(item => ({
+      item,
+      key: searchKey(textOf(item)).replace(/\d+/g, digits =>
+        digits.padStart(12, '0'),
+      ),
+    }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({item}) => item);

@@ -1,4 +1,4 @@
-import {codeKey, createSearch} from '.';
+import {codeKey, createSearch, sortNaturally} from '.';
 
 test('a code matches whatever its letter case, spaces or dashes', () => {
   expect([' mp-00 12', 'MP–0012', 'ＭＰ００１２'].map(codeKey)).toEqual([
@@ -15,4 +15,10 @@ test('a search needs every word, in any order, without accents', () => {
   );
   expect(search(' cubao PARANA')).toEqual(['Parañaque - Cubao']);
   expect(search('')).toHaveLength(2);
+});
+
+test('codes sort as people count', () => {
+  expect(sortNaturally(['R10', 'r2', '100', 'R2A', '9', 'Ñ1'], String)).toEqual(
+    ['9', '100', 'Ñ1', 'r2', 'R2A', 'R10'],
+  );
 });

@@ -1,9 +1,63 @@
-// SKELETON: its owner replaces this file.
+import {useEffect} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../Components';
+import {StyleSheet, View} from 'react-native';
+import {EmptyState, Screen} from '../../Components';
+import {SPACE} from '../../constant';
+import {useAppSelector, useInView} from '../../hooks';
+import type {ScreenProps} from '../../Navigations/types';
+import {NoticeRow} from './NoticeRow';
+import {SaleEntry} from './SaleEntry';
+import {StageBar} from './StageBar';
+import {StatusRow} from './StatusRow';
+import {selectJourney} from './journey';
 
-export const Ticketing = (): ReactNode => {
+/** It redraws only when the trip moves. Each part watches its own share of a sale. */
+export const Ticketing = ({
+  navigation,
+}: ScreenProps<'Ticketing'>): ReactNode => {
   const {t} = useTranslation();
-  return <Screen title={t('common.appName')} />;
+  const journey = useAppSelector(selectJourney);
+  if (!journey) {
+    return <TripEnded navigation={navigation} />;
+  }
+  return (
+    <Screen scroll={false} padded={false}>
+      <View style={styles.page}>
+        <StageBar journey={journey} />
+        <StatusRow journey={journey} />
+        <NoticeRow journey={journey} />
+        {journey.stopsAfter(journey.trip.currentStageOrder).length > 0 ? (
+          <SaleEntry journey={journey} />
+        ) : (
+          <EmptyState
+            icon="flag-checkered"
+            tone="success"
+            title={t('ticketing.lastStage')}
+            message={t('ticketing.lastStageAdvice')}
+            action={{
+              label: t('ticketing.menu.endTrip'),
+              onPress: () => navigation.navigate('EndTrip'),
+            }}
+          />
+        )}
+      </View>
+    </Screen>
+  );
 };
+
+const TripEnded = ({
+  navigation,
+}: Pick<ScreenProps<'Ticketing'>, 'navigation'>): ReactNode => {
+  const inView = useInView();
+  useEffect(() => {
+    if (inView) {
+      navigation.popTo('Tabs');
+    }
+  }, [inView, navigation]);
+  return <Screen />;
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1, paddingHorizontal: SPACE.gap},
+});

@@ -1,6 +1,10 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
+import {RoutePicker} from './RoutePicker';
+import {Tickets} from './Tickets';
 
-export type TripParams = Record<never, never>;
+export type TripParams = {
+  RoutePicker: undefined;
+  Tickets: {tripId: string};
+};
 
-export const tripScreens: ScreenMap<TripParams> = {};
+export const tripScreens: ScreenMap<TripParams> = {RoutePicker, Tickets};

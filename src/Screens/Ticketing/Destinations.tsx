@@ -1,0 +1,141 @@
+import {FlashList} from '@shopify/flash-list';
+import {memo, useMemo} from 'react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {adultFare} from '@farestub/core/fares';
+import {Text, Touchable} from '../../Components';
+import {RADIUS, SPACE} from '../../constant';
+import {
+  themedStyles,
+  useAppDispatch,
+  useAppSelector,
+  useFormat,
+  useHaptics,
+  useLatest,
+} from '../../hooks';
+import {useListFromTop} from '../../hooks/useListFromTop';
+import {saleEntered} from '../../redux/saleSlice';
+import type {Journey, JourneyStop} from './journey';
+import {useBoardingOrder} from './useBoardingOrder';
+
+const HALF_GAP = 3;
+const LONG_FARE = 8;
+
+export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const haptics = useHaptics();
+  const fromOrder = useBoardingOrder(journey);
+  const stops = useMemo(
+    () => journey.stopsAfter(fromOrder),
+    [journey, fromOrder],
+  );
+  const list = useListFromTop<JourneyStop>(fromOrder);
+  const {route, currency} = journey.tariff;
+  const choose = useLatest((toOrder: number) => {
+    haptics.play('tap');
+    dispatch(saleEntered({fromOrder, toOrder}));
+  });
+
+  return (
+    <View
+      role="group"
+      aria-label={t('ticketing.destinations')}
+      style={styles.grid}>
+      <FlashList
+        {...list}
+        data={stops}
+        numColumns={3}
+        keyExtractor={stop => String(stop.order)}
+        renderItem={({item}) => {
+          const fare = adultFare(route, {fromOrder, toOrder: item.order});
+          return (
+            <Tile
+              stop={item}
+              fare={fare === null ? null : format.money(fare, currency)}
+              onChoose={choose}
+            />
+          );
+        }}
+      />
+    </View>
+  );
+};
+
+interface TileProps {
+  stop: JourneyStop;
+  fare: string | null;
+  onChoose(order: number): void;
+}
+
+/** Each tile watches the choice itself, so that a sale redraws one tile and not the list. */
+const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {order, name, label} = stop;
+  const chosen = useAppSelector(state => state.sale.toOrder === order);
+  const price = fare ?? t('refusals.fareNotSet');
+  const roomy = price.length <= LONG_FARE;
+  const fareInk = fare === null ? 'warning' : 'primary';
+  const state = {
+    'aria-pressed': chosen,
+    accessibilityState: {selected: chosen},
+  };
+  return (
+    <Touchable
+      {...state}
+      aria-label={t('ticketing.tile', {name, order, fare: price})}
+      onPress={() => onChoose(order)}
+      style={[styles.tile, chosen && styles.chosen]}>
+      <Text
+        variant="caption"
+        weight="bold"
+        color={chosen ? 'onPrimary' : 'text'}
+        numberOfLines={2}
+        style={styles.name}>
+        {label}
+      </Text>
+      <View style={styles.foot}>
+        <Text
+          variant={roomy ? 'subheading' : 'small'}
+          weight="extraBold"
+          color={chosen ? 'onPrimary' : fareInk}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.fare}>
+          {price}
+        </Text>
+        {roomy && (
+          <Text variant="small" color={chosen ? 'onPrimary' : 'muted'}>
+            {order}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  grid: {flex: 1, marginHorizontal: -HALF_GAP},
+  tile: {
+    flexGrow: 1,
+    minHeight: 66,
+    marginHorizontal: HALF_GAP,
+    marginBottom: HALF_GAP * 2,
+    paddingHorizontal: SPACE.small,
+    paddingTop: 6,
+    paddingBottom: SPACE.tight,
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  chosen: {backgroundColor: colors.primary, borderColor: colors.primary},
+  name: {lineHeight: 16},
+  foot: {flexDirection: 'row', alignItems: 'baseline'},
+  fare: {flex: 1},
+}));

@@ -1,0 +1,66 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Badge, Touchable} from '../../Components';
+import {SIZE} from '../../constant';
+import {useAction, useAppSelector, useConfirm, useServices} from '../../hooks';
+import type {Journey} from './journey';
+
+const LOOKS = {
+  on: {tone: 'success', icon: 'crosshairs-gps'},
+  off: {tone: 'neutral', icon: 'crosshairs-off'},
+  offer: {tone: 'warning', icon: 'map-marker-question'},
+} as const;
+
+export const GpsBadge = ({journey}: {journey: Journey}): ReactNode => {
+  const {t} = useTranslation();
+  const {trips, ports} = useServices();
+  const confirm = useConfirm();
+  const {status, offeredOrder} = useAppSelector(state => state.gps);
+  const signal = status === 'on' ? 'on' : 'off';
+  const label =
+    offeredOrder === null
+      ? t(`ticketing.gps.${signal}`)
+      : t('ticketing.gps.offer', {name: journey.stopAt(offeredOrder).label});
+
+  const press = useAction(async () => {
+    const advice = {
+      title: label,
+      message: t(`ticketing.gps.advice.${status}`),
+      icon: LOOKS[signal].icon,
+    };
+    if (offeredOrder !== null) {
+      await trips.advanceTo(offeredOrder);
+    } else if (status !== 'denied') {
+      await confirm({
+        ...advice,
+        confirmLabel: t('common.ok'),
+        cancelLabel: null,
+      });
+    } else if (
+      await confirm({...advice, confirmLabel: t('ticketing.gps.openSettings')})
+    ) {
+      await ports.device.openSettings();
+    }
+  });
+
+  return (
+    <Touchable aria-live="polite" onPress={press.run} style={styles.target}>
+      <Badge
+        label={label}
+        {...LOOKS[offeredOrder === null ? signal : 'offer']}
+      />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  // A full-size target that takes only the badge's height in its row.
+  target: {
+    flexShrink: 1,
+    height: SIZE.target,
+    marginVertical: -SIZE.target / 4,
+    marginRight: 'auto',
+    justifyContent: 'center',
+  },
+});
