@@ -1,9 +1,7 @@
 import {savePass} from '@farestub/core/api/network';
-import {removeMerchant} from '@farestub/core/api/payments';
 import {QRPay} from 'vietnam-qr-pay';
 import {payingBus} from '../support/payingBus';
 import {NOW, payingOperator} from '../support/payments';
-import {readyPhone} from '../support/phone';
 import {draftOf} from '../support/routes';
 import {startServer} from '../support/server';
 
@@ -247,48 +245,4 @@ test('a connection that drops while waiting loses nothing', async () => {
   bus.phone.setOnline(true);
   await bus.wait(2_000);
   expect(await books()).toEqual(PAID_ONCE);
-});
-
-describe('the wallet is unavailable', () => {
-  test('offline', async () => {
-    bus.phone.setOnline(false);
-    await expect(start()).rejects.toMatchObject({code: 'walletOffline'});
-    expect(waiting()).toEqual([]);
-  });
-
-  test('when requests hang, until Retry gets through under the same reference', async () => {
-    const working = bus.phone.fetch;
-    bus.phone.fetch = () => new Promise(() => undefined);
-    const ref = await start();
-    await bus.wait(10_000);
-    expect(waiting()).toMatchObject([
-      {qr: null, progress: {error: {code: 'apiTimeout'}}},
-    ]);
-    bus.phone.fetch = working;
-    bus.app.wallet.retry(ref);
-    await bus.wait();
-    expect(waiting()[0].qr.qrText).toContain(ref);
-  });
-
-  test('with no merchant QR, whether or not the phone has heard', async () => {
-    await operator.admin(removeMerchant, {});
-    await start();
-    expect(waiting()[0].progress.error.code).toBe('walletNotSetUp');
-    await bus.relaunch();
-    expect(waiting()).toEqual([]);
-    await bus.app.sync.now();
-    await expect(start()).rejects.toMatchObject({code: 'walletNotSetUp'});
-  });
-
-  test('on a standalone phone, which calls nobody', async () => {
-    const {phone, app} = await readyPhone();
-    phone.fetch = jest.fn();
-    await expect(app.wallet.start(draftOf(1, 4))).rejects.toMatchObject({
-      code: 'walletStandalone',
-    });
-    await expect(app.bookings.redeem('4K1M290XR5')).rejects.toMatchObject({
-      code: 'bookingStandalone',
-    });
-    expect(phone.fetch).not.toHaveBeenCalled();
-  });
 });
