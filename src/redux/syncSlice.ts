@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import type {LedgerView} from '../service/ledger/view';
 
 /** How many records wait or were refused is in the ledger's slice. */
 export interface SyncState {
@@ -30,3 +31,35 @@ const syncSlice = createSlice({
 
 export const {syncChanged} = syncSlice.actions;
 export const syncReducer = syncSlice.reducer;
+
+export type SyncStanding =
+  | 'off'
+  | 'revoked'
+  | 'expired'
+  | 'refused'
+  | 'offline'
+  | 'failing'
+  | 'waiting'
+  | 'checking'
+  | 'synced';
+
+/** The one thing to say about sync: what most needs attention comes first. */
+export const selectSyncStanding = ({
+  sync,
+  ledger,
+}: {
+  sync: SyncState;
+  ledger: LedgerView;
+}): SyncStanding => {
+  const standings: [SyncStanding, boolean][] = [
+    ['off', ledger.device.mode !== 'linked'],
+    ['revoked', sync.problem === 'deviceRevoked'],
+    ['expired', sync.problem === 'unauthenticated'],
+    ['refused', ledger.refused > 0],
+    ['offline', !sync.connected],
+    ['failing', sync.problem !== null],
+    ['waiting', ledger.awaitingSync > 0],
+    ['checking', sync.syncedAt === null || sync.activity === 'downloading'],
+  ];
+  return standings.find(([, holds]) => holds)?.[0] ?? 'synced';
+};

@@ -1,3 +1,5 @@
+import type {SerializedError} from '@reduxjs/toolkit';
+import type {FetchBaseQueryError} from '@reduxjs/toolkit/query';
 import {apiErrorSchema, callOf} from '@farestub/core/api/endpoint';
 import type {
   Endpoint,
@@ -40,16 +42,27 @@ export const tokenItem = (
 export const badAnswer = (): Refusal =>
   new Refusal('apiBadAnswer', 'The answer did not come from a Farestub server');
 
-const refusalOf = (error: object): Refusal => {
+const GATEWAY_FAILURES = [502, 503, 504];
+
+const unreachable = (): Refusal =>
+  new Refusal('apiUnreachable', 'The server cannot be reached');
+
+const refusalOf = (error: FetchBaseQueryError | SerializedError): Refusal => {
   if (!('status' in error) || error.status === 'FETCH_ERROR') {
-    return new Refusal('apiUnreachable', 'The server cannot be reached');
+    return unreachable();
   }
-  const body = apiErrorSchema.safeParse('data' in error ? error.data : null);
-  return body.success
-    ? new Refusal(body.data.error.code, body.data.error.message, {
-        status: Number(error.status),
-      })
-    : badAnswer();
+  const status = Number(
+    error.status === 'PARSING_ERROR' ? error.originalStatus : error.status,
+  );
+  const body = apiErrorSchema.safeParse(error.data);
+  if (body.success) {
+    return new Refusal(body.data.error.code, body.data.error.message, {status});
+  }
+  // A proxy in front of the server answers with pages of its own.
+  if (status === 413) {
+    return new Refusal('tooLarge', 'The request is too large');
+  }
+  return GATEWAY_FAILURES.includes(status) ? unreachable() : badAnswer();
 };
 
 export const createApiClient = ({

@@ -5,6 +5,7 @@ import type {
   PackedRoute,
   Pass,
   RouteSummary,
+  Staff,
 } from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
 import {codeKey} from '@farestub/core/text';
@@ -55,10 +56,11 @@ export interface Catalog {
    * follow on from `configSince` are ignored. Resolves to whether they applied.
    */
   applyRemote(operatorId: string, changes: ConfigChanges): Promise<boolean>;
-  /** Changes mode or operator, signing the staff out, and turns to that owner's configuration. */
+  /** Changes mode or operator, and turns to that owner's configuration. Only `staff` is then signed in. */
   changeOwner(
     ownership: Ownership,
     alongside?: Revision['alongside'],
+    staff?: Staff,
   ): Promise<void>;
 }
 
@@ -189,7 +191,7 @@ export const openCatalog = async (
         });
         return true;
       }),
-    changeOwner: (ownership, alongside) =>
+    changeOwner: (ownership, alongside, staff) =>
       turns.runExclusive(async () => {
         const next = await readEdition(
           storage,
@@ -201,7 +203,8 @@ export const openCatalog = async (
           await alongside?.(tx);
           tx.updateHead({
             device: {...tx.head.device, ...ownership},
-            staff: null,
+            staff: staff ?? null,
+            staffDismissed: false,
           });
         });
         publish(next);

@@ -2,6 +2,7 @@ import type {ResponseOf} from '@farestub/core/api/endpoint';
 import {login, logout} from '@farestub/core/api/phone';
 import type {Credentials} from '@farestub/core/api/phone';
 import {isRefusal} from '@farestub/core/refusal';
+import {codeKey} from '@farestub/core/text';
 import {badAnswer, tokenItem} from '../api/client';
 import type {ApiClient} from '../api/client';
 import type {ServiceBase} from '../base';
@@ -16,6 +17,10 @@ export interface Accounts {
   logOut(operatorId: string): Promise<void>;
 }
 
+/** The device token again, by what sign-in knows, so that it goes only to the server and operator that gave it. */
+const proofItem = (apiUrl: string, {operatorCode}: Credentials): string =>
+  `token.proof.${codeKey(operatorCode)}.${apiUrl}`;
+
 export const createAccounts = (
   {ports, ledger, catalog}: ServiceBase,
   api: ApiClient,
@@ -27,22 +32,14 @@ export const createAccounts = (
   return {
     async logIn(apiUrl, credentials) {
       const {device} = ledger.head();
-      // A token goes only to the server that gave it.
-      const heldFor = device.apiUrl === apiUrl ? device.operatorId : null;
-      const token =
-        heldFor &&
-        (await secrets.get(tokenItem('device', heldFor)).catch(refuseKeychain));
+      const proof = proofItem(apiUrl, credentials);
+      const token = await secrets.get(proof).catch(refuseKeychain);
       const {model, appVersion} = ports.device;
+      const {owner, configVersion} = catalog.edition();
       const body = {
         ...credentials,
         device: {id: device.id, model, appVersion, token: token ?? undefined},
-        held:
-          heldFor === null
-            ? undefined
-            : {
-                operatorId: heldFor,
-                configVersion: catalog.edition().configVersion,
-              },
+        held: {operatorId: owner, configVersion},
         deferConfig,
       };
       const answer = await api
@@ -55,12 +52,11 @@ export const createAccounts = (
       if (operatorId === null) {
         throw badAnswer();
       }
-      await secrets
-        .set(tokenItem('device', operatorId), answer.deviceToken)
-        .catch(refuseKeychain);
-      await secrets
-        .set(tokenItem('staff', operatorId), answer.token)
-        .catch(refuseKeychain);
+      await Promise.all([
+        secrets.set(tokenItem('device', operatorId), answer.deviceToken),
+        secrets.set(tokenItem('staff', operatorId), answer.token),
+        secrets.set(proof, answer.deviceToken),
+      ]).catch(refuseKeychain);
       return {...answer, operatorId};
     },
 

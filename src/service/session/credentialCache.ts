@@ -30,6 +30,7 @@ export interface CredentialCache {
     typed: Credentials,
   ): Promise<Staff | 'wrong' | null>;
   forget(operatorId: string, typed: Credentials): Promise<void>;
+  forgetAll(operatorId: string): Promise<void>;
   /** Erases the credentials of staff who were dismissed or have a new password. */
   dropOutdated(operatorId: string, standings: StaffStanding[]): Promise<void>;
 }
@@ -67,12 +68,16 @@ export const createCredentialCache = ({
 
   return {
     remember: async (operatorId, typed, {staff, credentialVersion}) =>
-      replace(operatorId, isFor(typed), {
-        staffKey: codeKey(typed.staffId),
-        staff,
-        credentialVersion,
-        passwordHash: await hashSecret(crypto, typed.password),
-      }),
+      replace(
+        operatorId,
+        cached => isFor(typed)(cached) || cached.staff.id === staff.id,
+        {
+          staffKey: codeKey(typed.staffId),
+          staff,
+          credentialVersion,
+          passwordHash: await hashSecret(crypto, typed.password),
+        },
+      ),
     async check(operatorId, typed) {
       const cached = (await read(operatorId)).find(isFor(typed));
       if (!cached) {
@@ -83,6 +88,7 @@ export const createCredentialCache = ({
         : 'wrong';
     },
     forget: (operatorId, typed) => replace(operatorId, isFor(typed)),
+    forgetAll: operatorId => replace(operatorId, () => true),
     dropOutdated: (operatorId, standings) =>
       replace(operatorId, cached =>
         standings.some(

@@ -1,12 +1,16 @@
+import type {RecordKind, RecordOf, Trip} from '@farestub/core/model';
 import {isRefusal} from '@farestub/core/refusal';
 import {toInstant} from '@farestub/core/time';
 import {syncChanged} from '../../redux/syncSlice';
+import type {SyncState} from '../../redux/syncSlice';
 import type {ApiClient} from '../api/client';
 import type {ServiceBase} from '../base';
-import type {Head, QueueEntry} from '../ledger/layout';
+import {keys} from '../ledger/layout';
+import type {Head} from '../ledger/layout';
 import type {Cancel} from '../ports';
-import type {Session} from '../session/session';
+import {readMany} from '../storage/keyValue';
 import {createSyncRound} from './round';
+import type {StaffNews} from './round';
 
 export const SYNC_EVERY_MS = 30_000;
 const SOON_MS = 1_000;
@@ -16,12 +20,22 @@ const FIRST_RETRY_MS = 4_000;
 export const LONGEST_RETRY_MS = 300_000;
 const REFUSED_PAGE = 200;
 
+export type RefusedEntry = {
+  [Kind in RecordKind]: {
+    kind: Kind;
+    record: RecordOf[Kind];
+    trip: Trip | undefined;
+    /** In the server's words. */
+    reason: string;
+  };
+}[RecordKind];
+
 /** Runs by itself while the phone is linked. Its state is in the store's `sync` slice. */
 export interface Sync {
   /** Force sync. Resolves once all that was queued has been answered, or rejects with what stopped it. */
   now(): Promise<void>;
   /** The oldest 200 records that the server refused, with its reasons. */
-  refused(): Promise<QueueEntry[]>;
+  refused(): Promise<RefusedEntry[]>;
   /** Sends those again. */
   retryRefused(): Promise<void>;
 }
@@ -29,7 +43,7 @@ export interface Sync {
 export const createSync = (
   base: ServiceBase,
   api: ApiClient,
-  session: Pick<Session, 'learnOf'>,
+  session: StaffNews,
 ): Sync => {
   const {ports, store, ledger, catalog, onStop} = base;
   const round = createSyncRound(base, api, session);
@@ -37,7 +51,7 @@ export const createSync = (
   let failures = 0;
   let stopped = false;
   let cancelTimer: Cancel | null = null;
-  let dueMs = 0;
+  let dueMs = Infinity;
   let running: Promise<void> | null = null;
   let following: Promise<void> | null = null;
 
@@ -45,10 +59,19 @@ export const createSync = (
   const jittered = (delayMs: number): number =>
     delayMs * (0.75 + (ports.crypto.randomBytes(1)[0] ?? 0) / 510);
 
-  const schedule = (delayMs: number): void => {
+  const unschedule = (): void => {
     cancelTimer?.();
-    dueMs = ports.clock.monotonicMs() + delayMs;
-    if (!stopped && operatorId() !== null && store.getState().sync.connected) {
+    dueMs = Infinity;
+  };
+
+  /** Has a round start within `delayMs`, give or take the jitter. */
+  const schedule = (delayMs: number): void => {
+    const wantedMs = ports.clock.monotonicMs() + delayMs;
+    const canRun =
+      !stopped && operatorId() !== null && store.getState().sync.connected;
+    if (canRun && wantedMs < dueMs) {
+      unschedule();
+      dueMs = wantedMs;
       // The store shows a failure, and `run` has scheduled the retry.
       cancelTimer = ports.clock.after(
         jittered(delayMs),
@@ -57,36 +80,32 @@ export const createSync = (
     }
   };
 
-  const hasten = (delayMs: number): void => {
-    if (ports.clock.monotonicMs() + delayMs < dueMs) {
-      schedule(delayMs);
-    }
+  const startAfresh = (state: Partial<SyncState>): void => {
+    failures = 0;
+    unschedule();
+    store.dispatch(syncChanged(state));
+    schedule(SOON_MS);
   };
 
   const run = async (): Promise<void> => {
     const linkedTo = operatorId();
-    cancelTimer?.();
-    dueMs = Infinity;
-    try {
-      if (linkedTo !== null && !stopped) {
-        await round(linkedTo);
-        failures = 0;
-        store.dispatch(
-          syncChanged({
-            activity: 'idle',
-            problem: null,
-            syncedAt: toInstant(ports.clock.nowMs()),
-          }),
-        );
-        hasten(SYNC_EVERY_MS);
-      }
-    } catch (error) {
+    unschedule();
+    if (linkedTo === null || stopped) {
+      return;
+    }
+    const finish = (outcome: Partial<SyncState>): void => {
+      const stillLinked = operatorId() === linkedTo;
       store.dispatch(
-        syncChanged({
-          activity: 'idle',
-          problem: isRefusal(error) ? error.code : 'unexpected',
-        }),
+        syncChanged({activity: 'idle', ...(stillLinked && outcome)}),
       );
+    };
+    try {
+      await round(linkedTo);
+      failures = 0;
+      finish({problem: null, syncedAt: toInstant(ports.clock.nowMs())});
+      schedule(SYNC_EVERY_MS);
+    } catch (error) {
+      finish({problem: isRefusal(error) ? error.code : 'unexpected'});
       schedule(Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++));
       throw error;
     }
@@ -107,32 +126,35 @@ export const createSync = (
     return following;
   };
 
-  /** Brings the next round forward whenever `read` gives something new. */
-  const hastenOn = (
-    read: (head: Head) => unknown,
-    delayMs: number,
-    evenBackingOff: boolean,
-  ): void => {
+  const onChange = (read: (head: Head) => unknown, react: () => void): void => {
     let seen = read(ledger.head());
-    const notice = (): void => {
-      const before = seen;
-      seen = read(ledger.head());
-      if (seen !== before && (evenBackingOff || failures === 0)) {
-        hasten(delayMs);
-      }
-    };
-    onStop(store.subscribe(notice));
+    onStop(
+      store.subscribe(() => {
+        const before = seen;
+        seen = read(ledger.head());
+        if (seen !== before) {
+          react();
+        }
+      }),
+    );
   };
 
-  hastenOn(head => head.staff, SOON_MS, true);
-  hastenOn(head => head.openTripId, SOON_MS, true);
-  hastenOn(head => head.nextSerial, AFTER_SALE_MS, false);
+  onChange(
+    ({device}) => `${device.operatorId} ${device.apiUrl}`,
+    () => startAfresh({problem: null, syncedAt: null}),
+  );
+  onChange(
+    head => `${head.staff?.id} ${head.openTripId}`,
+    () => schedule(SOON_MS),
+  );
+  onChange(
+    head => head.nextSerial,
+    () => failures === 0 && schedule(AFTER_SALE_MS),
+  );
   onStop(
     ports.network.subscribe(connected => {
       if (connected !== store.getState().sync.connected) {
-        store.dispatch(syncChanged({connected}));
-        failures = 0;
-        schedule(SOON_MS);
+        startAfresh({connected});
       }
     }),
   );
@@ -143,14 +165,36 @@ export const createSync = (
   });
   onStop(() => {
     stopped = true;
-    cancelTimer?.();
+    unschedule();
     ports.push?.unsubscribe();
   });
   schedule(SOON_MS);
 
   return {
     now,
-    refused: () => ledger.outbox.refused(operatorId() ?? '', REFUSED_PAGE),
+    async refused() {
+      const entries = await ledger.outbox.refused(
+        operatorId() ?? '',
+        REFUSED_PAGE,
+      );
+      const [records, trips] = await Promise.all([
+        readMany(
+          ports.storage,
+          entries.map(({kind, id}) => keys.record(kind, id)),
+        ),
+        ledger.records('trips', [
+          ...new Set(entries.flatMap(({tripId}) => tripId ?? [])),
+        ]),
+      ]);
+      return entries
+        .map(({kind, tripId, reason = ''}, index) => ({
+          kind,
+          reason,
+          record: records[index],
+          trip: trips.find(({id}) => id === tripId),
+        }))
+        .filter((entry): entry is RefusedEntry => Boolean(entry.record));
+    },
     async retryRefused() {
       await ledger.outbox.retryRefused(operatorId() ?? '', REFUSED_PAGE);
       await now();
