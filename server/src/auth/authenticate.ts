@@ -1,5 +1,6 @@
 import type {Caller} from '@farestub/core/api/endpoint';
 import {toInstant} from '@farestub/core/time';
+import DataLoader from 'dataloader';
 import {and, eq, gt, isNotNull, isNull, or, sql} from 'drizzle-orm';
 import type {Deps} from '../deps';
 import {HttpError} from '../http/errors';
@@ -20,7 +21,10 @@ type Authenticate = (
   allowed: readonly Caller[],
 ) => Promise<AnyCaller>;
 
-/** One prepared statement a request, so a revocation holds at once everywhere. */
+/**
+ * Nothing is cached, so a revocation holds at once everywhere. Requests that
+ * arrive together share one prepared statement.
+ */
 export const createAuthenticator = ({db, clock}: Deps): Authenticate => {
   const lookUp = db
     .select({
@@ -42,7 +46,7 @@ export const createAuthenticator = ({db, clock}: Deps): Authenticate => {
     .leftJoin(staff, eq(staff.id, tokens.staffId))
     .where(
       and(
-        eq(tokens.hash, sql.placeholder('hash')),
+        sql`${tokens.hash} = any(${sql.placeholder('hashes')})`,
         or(
           isNull(tokens.expiresAt),
           gt(tokens.expiresAt, sql.placeholder('now')),
@@ -50,12 +54,17 @@ export const createAuthenticator = ({db, clock}: Deps): Authenticate => {
       ),
     )
     .prepare('authenticate');
+  const callers = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await lookUp.execute({hashes, now: toInstant(clock.now())});
+      return hashes.map(hash => rows.find(row => row.tokenHash === hash));
+    },
+    {cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate},
+  );
 
   return async (authorization, allowed) => {
     const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-    const [caller] = token
-      ? await lookUp.execute({hash: digest(token), now: toInstant(clock.now())})
-      : [];
+    const caller = token && (await callers.load(digest(token)));
     if (!caller) {
       throw new HttpError(401, 'unauthenticated', 'Sign in again');
     }
