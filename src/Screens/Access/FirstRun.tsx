@@ -1,9 +1,5 @@
-// SKELETON: its owner replaces this file.
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../Components';
+import {ModeSetUp} from './ModeSetUp';
+import {Welcome} from './Welcome';
 
-export const FirstRun = (): ReactNode => {
-  const {t} = useTranslation();
-  return <Screen title={t('common.appName')} />;
-};
+export const FirstRun = (): ReactNode => <ModeSetUp Chooser={Welcome} />;

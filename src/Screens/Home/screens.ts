@@ -1,4 +1,3 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
 
 export {HomeTab} from './HomeTab';

@@ -22,6 +22,8 @@ export interface Ledger
   today(): string;
   /** The latest local day ever seen, which setting the clock back doesn't change. */
   latestDay(): string;
+  /** Ends the warning of a clock that went back, if it has been put right. */
+  recheckClock(): Promise<void>;
   outbox: Outbox;
 }
 
@@ -95,6 +97,7 @@ export const openLedger = async (
     view: () => view,
     today: () => dayAt(clock.nowMs()),
     latestDay: () => dayAt(Math.max(clock.nowMs(), writer.head.latestMs)),
+    recheckClock: () => writer.transact(watchClock),
     outbox: createOutbox(storage, writer),
   };
 };
