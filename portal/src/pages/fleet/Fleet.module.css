@@ -31,8 +31,8 @@
 .figures {
   display: grid;
   grid-area: figures;
-  grid-template-columns: 4rem minmax(6.25rem, auto) 8.25rem;
-  gap: 0.5rem;
+  grid-template-columns: 3.25rem minmax(6.25rem, auto) 7.5rem;
+  gap: 1rem;
   align-items: center;
   text-align: end;
   white-space: nowrap;

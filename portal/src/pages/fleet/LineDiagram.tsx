@@ -5,8 +5,8 @@ import {IconBus} from '@tabler/icons-react';
 import type {ReactNode} from 'react';
 import classes from './Fleet.module.css';
 
-/** Past this many stages their dots would touch, so only the ends get one. */
-const MOST_DOTS = 32;
+/** Past this many stages their dots would crowd, so only the ends get one. */
+const MOST_DOTS = 20;
 const AHEAD = 'var(--mantine-color-default-border)';
 
 /** A bus on its route, drawn from left to right whichever way it runs. */

@@ -20,10 +20,9 @@ const TICK_LETTERS = 26;
 interface Props {
   report: CurrencySales;
   filter: SalesFilter;
-  height: number;
 }
 
-export const SalesChart = ({report, filter, height}: Props): ReactNode => {
+export const SalesChart = ({report, filter}: Props): ReactNode => {
   const format = useFormat();
   const {groupBy} = filter;
   const {currency, rows} = report;
@@ -61,7 +60,7 @@ export const SalesChart = ({report, filter, height}: Props): ReactNode => {
     <BarChart
       role="img"
       aria-label={`Chart of sales by ${groupBy}. The table has the same figures.`}
-      h={height}
+      h={300}
       type="stacked"
       orientation={isTimeline ? 'horizontal' : 'vertical'}
       data={bars}

@@ -3,21 +3,14 @@ import type {
   SalesFilter,
   SalesRow,
 } from '@farestub/core/api/reports';
-import {Skeleton} from '@mantine/core';
-import {Suspense, lazy} from 'react';
 import type {ReactNode} from 'react';
 import {useLocation} from 'react-router';
 import {DataTable, Paged, Panel, Segments, TextLink} from '../../components';
 import type {Column} from '../../components';
 import {useFormat, useListQuery, withChanges} from '../../hooks';
+import {SalesChart} from './SalesChart';
 import {Breakdowns, TotalTiles} from './Totals';
 import {GROUP_LABELS, isByTime, nameOf, narrowingTo} from './groups';
-
-const CHART_HEIGHT = 300;
-
-const SalesChart = lazy(async () => ({
-  default: (await import('./SalesChart')).SalesChart,
-}));
 
 interface Props {
   report: CurrencySales;
@@ -95,9 +88,7 @@ export const SalesReport = (props: Props): ReactNode => {
         actions={
           <Segments label="Group by" param="by" options={GROUP_LABELS} />
         }>
-        <Suspense fallback={<Skeleton height={CHART_HEIGHT} aria-busy />}>
-          <SalesChart {...props} height={CHART_HEIGHT} />
-        </Suspense>
+        <SalesChart {...props} />
       </Panel>
       <Breakdowns totals={totals} currency={currency} />
       <Panel

@@ -31,7 +31,11 @@
 
 .pings {
   stroke: var(--fs-series);
-  stroke-width: 5;
+  stroke-width: 4;
+}
+
+.dot {
+  fill: var(--mantine-color-default-border);
 }
 
 .stop {

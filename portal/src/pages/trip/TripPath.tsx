@@ -12,7 +12,9 @@ import type {Place, Point, Projection} from './projection';
 
 export const PATH_HEIGHT = 440;
 const MARGIN = 36;
-const STOP_RADIUS = 10;
+const STOP_RADIUS = 12;
+/** Stops closer than this stay unnumbered dots, so that the pings show between them. */
+const NUMBER_GAP = 44;
 
 interface PlacedStop extends Place {
   order: number;
@@ -42,14 +44,14 @@ const Drawing = ({trip, stops, projection}: DrawingProps): ReactNode => {
   const marks = stops.map(stop => ({...stop, ...projection.pointOf(stop)}));
   const numbered = spacedOut(
     [...marks.slice(0, 1), ...marks.slice(-1), ...marks],
-    STOP_RADIUS * 2 + 4,
+    NUMBER_GAP,
   );
   const bus = trip.status === 'open' ? pings.at(-1) : undefined;
   const ring = (mark: (typeof marks)[number], radius: number): ReactNode => (
     <g key={mark.order} transform={`translate(${mark.x} ${mark.y})`}>
       <title>{mark.name}</title>
       <circle
-        className={classes.stop}
+        className={radius === STOP_RADIUS ? classes.stop : classes.dot}
         r={radius}
         data-reached={hasReached(trip, mark.order)}
       />
@@ -64,13 +66,14 @@ const Drawing = ({trip, stops, projection}: DrawingProps): ReactNode => {
   return (
     <>
       <polyline className={classes.route} points={lineThrough(marks)} />
+      {marks.map(mark => ring(mark, 4))}
       <polyline className={classes.trail} points={lineThrough(pings)} />
       {/* One path of round-capped dots draws thousands of pings as one element. */}
       <path
         className={classes.pings}
         d={pings.map(({x, y}) => `M${x} ${y}h0`).join('')}
       />
-      {marks.map(mark => ring(mark, 3))}
+
       {numbered.map(mark => ring(mark, STOP_RADIUS))}
       {bus && (
         <g transform={`translate(${bus.x} ${bus.y})`}>
