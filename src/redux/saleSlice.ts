@@ -22,8 +22,6 @@ interface WithSale {
   sale: SaleForm;
 }
 
-type Entry = Partial<Omit<SaleForm, 'overtaken'>>;
-
 const BLANK: SaleForm = {
   fromOrder: null,
   toOrder: null,
@@ -42,7 +40,7 @@ const saleSlice = createSlice({
       toOrder === null || toOrder === payload.toOrder
         ? BLANK
         : {...BLANK, fromOrder, toOrder},
-    saleEntered(form, {payload}: PayloadAction<Entry>) {
+    saleEntered(form, {payload}: PayloadAction<Partial<SaleForm>>) {
       Object.assign(form, payload);
       form.overtaken &&= form.toOrder === null;
     },

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {adultFare} from '@farestub/core/fares';
-import {Text, Touchable} from '../../Components';
+import {EmptyState, Text, Touchable} from '../../Components';
 import {RADIUS, SPACE} from '../../constant';
 import {
   themedStyles,
@@ -50,6 +50,9 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
         data={stops}
         numColumns={3}
         keyExtractor={stop => String(stop.order)}
+        ListEmptyComponent={
+          <EmptyState icon="flag-checkered" title={t('ticketing.lastStage')} />
+        }
         renderItem={({item}) => {
           const fare = adultFare(route, {fromOrder, toOrder: item.order});
           return (

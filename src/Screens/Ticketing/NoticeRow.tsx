@@ -2,27 +2,40 @@ import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../Components';
-import {useAppSelector, useConfirm, useHaptics} from '../../hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useConfirm,
+  useServices,
+} from '../../hooks';
 import {selectShowPrinterBanner} from '../../redux/printerSlice';
+import {saleEntered} from '../../redux/saleSlice';
 import {PrinterBanner} from '../Printing/PrinterBanner';
 import {LastSale} from './LastSale';
 import type {Journey} from './journey';
+
+const WARNING_MS = 8_000;
 
 /** The last sale, unless something more pressing needs its place. */
 export const NoticeRow = ({journey}: {journey: Journey}): ReactNode => {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const haptics = useHaptics();
+  const dispatch = useAppDispatch();
+  const {clock, haptics} = useServices().ports;
   const overtaken = useAppSelector(state => state.sale.overtaken);
   const clockBehind = useAppSelector(state => state.ledger.clockBehind);
   const printerNeedsCare = useAppSelector(selectShowPrinterBanner);
   const [clockNoted, setClockNoted] = useState(false);
 
   useEffect(() => {
-    if (overtaken) {
-      haptics.play('warning');
+    if (!overtaken) {
+      return undefined;
     }
-  }, [overtaken, haptics]);
+    haptics.play('warning');
+    return clock.after(WARNING_MS, () =>
+      dispatch(saleEntered({overtaken: false})),
+    );
+  }, [overtaken, haptics, clock, dispatch]);
 
   if (clockNoted && !clockBehind) {
     setClockNoted(false);

@@ -40,11 +40,7 @@ const Count = ({of}: {of: keyof Load}): ReactNode => {
       role="group"
       aria-label={`${label}: ${count}`}
       style={styles.count}>
-      <Text
-        variant="small"
-        color="muted"
-        numberOfLines={1}
-        style={styles.label}>
+      <Text variant="small" color="muted">
         {label}
       </Text>
       <Text variant="subheading" weight="extraBold" tabular>
@@ -56,11 +52,5 @@ const Count = ({of}: {of: keyof Load}): ReactNode => {
 
 const styles = StyleSheet.create({
   row: {minHeight: 32, marginBottom: 2},
-  count: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: SPACE.tight,
-  },
-  label: {flexShrink: 1},
+  count: {flexDirection: 'row', alignItems: 'baseline', gap: SPACE.tight},
 });

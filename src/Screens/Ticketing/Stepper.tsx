@@ -88,7 +88,7 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.field,
-    backgroundColor: colors.quiet,
+    backgroundColor: colors.groupedPage,
   },
   inSale: {
     backgroundColor: colors.primaryTint,

@@ -18,6 +18,7 @@ import {
 import type {ScreenProps} from '../../Navigations/types';
 import {selectOpenTrip} from '../../redux/ledgerSlice';
 import {StageNumber} from './StageNumber';
+import {selectJourney} from './journey';
 import {useMoveBack} from './useMoveBack';
 
 type Stage = ReturnType<typeof stageRows>[number];
@@ -31,6 +32,7 @@ export const StopView = ({navigation}: ScreenProps<'StopView'>): ReactNode => {
   const {trips} = useServices();
   const confirm = useConfirm();
   const open = useAppSelector(selectOpenTrip);
+  const journey = useAppSelector(selectJourney);
   const moveBack = useMoveBack();
   const jump = useAction(async ({order, name}: Stage) => {
     const sure = await confirm({
@@ -44,7 +46,7 @@ export const StopView = ({navigation}: ScreenProps<'StopView'>): ReactNode => {
       navigation.popTo('Ticketing');
     }
   });
-  if (!open) {
+  if (!open || !journey) {
     return <Screen title={t('stopView.title')} />;
   }
   const {trip, tariff, book} = open;
@@ -83,6 +85,7 @@ export const StopView = ({navigation}: ScreenProps<'StopView'>): ReactNode => {
           <StageLine
             trip={trip}
             stage={item}
+            label={journey.stopAt(item.order).label}
             first={index === 0}
             last={index === stages.length - 1}
             onPress={() => (index < here ? moveBack : jump).run(item)}
@@ -96,6 +99,7 @@ export const StopView = ({navigation}: ScreenProps<'StopView'>): ReactNode => {
 interface LineProps {
   trip: Trip;
   stage: Stage;
+  label: string;
   first: boolean;
   last: boolean;
   onPress(): void;
@@ -104,6 +108,7 @@ interface LineProps {
 const StageLine = ({
   trip,
   stage,
+  label,
   first,
   last,
   onPress,
@@ -135,7 +140,12 @@ const StageLine = ({
         <View style={[styles.rail, last && styles.unseen]} />
       </View>
       <View style={styles.words}>
-        <Text weight={current ? 'extraBold' : 'semiBold'}>{name}</Text>
+        <Text weight={current ? 'extraBold' : 'semiBold'}>{label}</Text>
+        {label !== name && (
+          <Text variant="small" weight="medium" color="muted" numberOfLines={1}>
+            {name}
+          </Text>
+        )}
         {mark && (
           <Row gap={SPACE.tight}>
             <Icon name={current ? 'bus' : 'lock'} size={13} color={markInk} />

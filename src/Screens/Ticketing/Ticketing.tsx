@@ -27,7 +27,7 @@ export const Ticketing = ({
         <StageBar journey={journey} />
         <StatusRow journey={journey} />
         <NoticeRow journey={journey} />
-        {journey.stopsAfter(journey.trip.currentStageOrder).length > 0 ? (
+        {journey.stopsAfter(journey.trip.lockedBelowOrder).length > 0 ? (
           <SaleEntry journey={journey} />
         ) : (
           <EmptyState

@@ -28,21 +28,29 @@ const countPieces = (
  */
 export const stopLabels = (names: readonly string[]): string[] => {
   const namesWith = countPieces(names, partsOf);
-  const labels = names.map(name => {
+  const keyParts = names.map(name => {
     const parts = partsOf(name);
     const rarest = Math.min(...parts.map(namesWith));
-    return name.length <= FITS
-      ? name
-      : parts.filter(part => namesWith(part) === rarest).join(', ');
+    return parts.find(part => namesWith(part) === rarest) ?? name;
   });
-  const labelsWith = countPieces(labels, openingsOf);
-  return labels.map(label => {
-    const shared = openingsOf(label).filter(start => labelsWith(start) > 1);
-    const longest = shared[shared.length - 1] ?? '';
-    if (label.length <= FITS || longest.length < FITS / 2) {
-      return label;
+  const keyPartsWith = countPieces(keyParts, openingsOf);
+
+  return names.map((name, index) => {
+    const part = keyParts[index] ?? name;
+    const [place = name] = name.split(', ');
+    if (name.length <= FITS) {
+      return name;
     }
-    const cut = shared.find(start => label.length - start.length <= FITS / 2);
-    return `…${label.slice((cut ?? longest).length)}`;
+    // A town alone does not say where in it.
+    if (!place.includes(part)) {
+      return `${part}, ${place}`;
+    }
+    const shared = openingsOf(part).filter(start => keyPartsWith(start) > 1);
+    const longest = shared[shared.length - 1] ?? '';
+    if (part.length <= FITS || longest.length < FITS / 2) {
+      return part;
+    }
+    const cut = shared.find(start => part.length - start.length <= FITS * 0.75);
+    return `…${part.slice((cut ?? longest).length)}`;
   });
 };
