@@ -116,15 +116,15 @@ export const importCountsSchema = z.object({
   added: z.int(),
   changed: z.int(),
   unchanged: z.int(),
-  /** Changed routes that had fares, and come with other stages and none. */
+  /** Changed routes that had fares, and are left with none. */
   losingFares: z.int(),
   groupsAdded: z.int(),
 });
 export type ImportCounts = z.infer<typeof importCountsSchema>;
 
 /**
- * Adds or updates by id. A route that brings no group keeps the one it has, and
- * one that brings no fares keeps its own while its stages are the same. A group
+ * Adds or updates by id. A route keeps the group, coordinates and fares that the
+ * import does not bring, for the stops that stay (see `mergeRoute`). A group
  * with the id or name of an existing one is that group. Send a large body with
  * `Content-Encoding: gzip`.
  */

@@ -1,17 +1,15 @@
-import type {ResponseOf} from '@farestub/core/api/endpoint';
 import {login} from '@farestub/core/api/phone';
 import {codeKey} from '@farestub/core/text';
 import {toInstant} from '@farestub/core/time';
 import {and, eq, isNull} from 'drizzle-orm';
 import {profileOnly} from '../config/changes';
-import {unzipped} from '../config/feed';
 import type {ConfigFeed} from '../config/feed';
 import type {Queryable} from '../db/connect';
 import type {Deps} from '../deps';
 import {HttpError} from '../http/errors';
+import {Gzipped} from '../http/gzipHead';
 import {handle} from '../http/handle';
 import type {Handler} from '../http/handle';
-import {Streamed} from '../http/streamed';
 import {operators} from '../operators/schema';
 import {linkDevice} from '../people/linkDevice';
 import {devices, staff} from '../people/schema';
@@ -46,15 +44,6 @@ const knownDeviceKey = async (
     );
   return device?.key;
 };
-
-async function* withConfig(
-  session: Omit<ResponseOf<typeof login>, 'config'>,
-  gzippedConfig: Buffer,
-): AsyncGenerator<string | Buffer> {
-  yield `${JSON.stringify(session).slice(0, -1)},"config":`;
-  yield* unzipped(gzippedConfig);
-  yield '}';
-}
 
 export const phoneLogin = ({db, clock}: Deps, feed: ConfigFeed): Handler => {
   const admits = createSignInGuard(db);
@@ -107,9 +96,9 @@ export const phoneLogin = ({db, clock}: Deps, feed: ConfigFeed): Handler => {
     const since =
       body.held?.operatorId === operatorId ? body.held.configVersion : 0;
     const config = await feed(
-      {operatorId, since},
+      {operatorId, since, opening: '{"config":'},
       match.operator.configVersion,
     );
-    return new Streamed(withConfig(session, config));
+    return new Gzipped(config, `,${JSON.stringify(session).slice(1)}`);
   });
 };

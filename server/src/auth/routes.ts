@@ -1,10 +1,10 @@
 import {getConfig, logout} from '@farestub/core/api/phone';
 import {eq} from 'drizzle-orm';
-import {createConfigFeed, unzipped} from '../config/feed';
+import {createConfigFeed} from '../config/feed';
 import type {Deps} from '../deps';
+import {Gzipped} from '../http/gzipHead';
 import {DONE, handle} from '../http/handle';
 import type {Handler} from '../http/handle';
-import {Gzipped, Streamed} from '../http/streamed';
 import {phoneLogin} from './phoneLogin';
 import {tokens} from './schema';
 
@@ -12,12 +12,9 @@ import {tokens} from './schema';
 export const sessionRoutes = (deps: Deps): Handler[] => {
   const feed = createConfigFeed(deps.db);
   return [
-    handle(getConfig, async ({caller, query: {since}, request}) => {
+    handle(getConfig, async ({caller, query: {since}}) => {
       const {operatorId, configVersion} = caller;
-      const changes = await feed({operatorId, since}, configVersion);
-      return request.acceptsEncodings('gzip')
-        ? new Gzipped(changes)
-        : new Streamed(unzipped(changes));
+      return new Gzipped(await feed({operatorId, since}, configVersion));
     }),
     phoneLogin(deps, feed),
     handle(logout, async ({caller}) => {

@@ -120,10 +120,11 @@ async function* jsonItems(
 export async function* changesAsJson(
   tx: Queryable,
   asked: Delta,
+  opening = '',
 ): AsyncGenerator<string> {
   const head = await smallParts(tx, asked);
   const delta = {...asked, since: head.since};
-  yield `${JSON.stringify(head).slice(0, -1)},"routes":[`;
+  yield `${opening}${JSON.stringify(head).slice(0, -1)},"routes":[`;
   yield* jsonItems(after =>
     tx
       .select({id: routes.id, json: sql<string>`${storedRoute}::text`})

@@ -29,14 +29,3 @@ export class Streamed {
     await pipeline(source, response);
   }
 }
-
-/** JSON that is already compressed. Every client is sent the same bytes. */
-export class Gzipped extends Streamed {
-  constructor(bytes: Buffer) {
-    super([bytes]);
-  }
-
-  override send(response: Response): Promise<void> {
-    return super.send(response.setHeader('Content-Encoding', 'gzip'));
-  }
-}

@@ -1,11 +1,12 @@
 import type {ImportCounts} from '@farestub/core/api/network';
+import {mergeRoute} from '@farestub/core/import';
 import {LIMITS} from '@farestub/core/model';
 import type {PackedRoute, RouteGroup} from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
 import {searchKey} from '@farestub/core/text';
 import {toInstant} from '@farestub/core/time';
 import type {ConfigEdit} from '../operators/configVersion';
-import {assertAtMost, isSame, staleVersion} from './guards';
+import {assertAtMost, staleVersion} from './guards';
 import {currentSettings} from './history';
 import {
   assertGroupKnown,
@@ -39,23 +40,6 @@ const mergeGroups = (existing: RouteGroup[], incoming: RouteGroup[]) => {
     }
   }
   return {groups, storedIds};
-};
-
-const stageNames = (route: PackedRoute): string[] =>
-  route.stages.map(stage => searchKey(stage.name));
-
-/** Keeps the group and fares that the operator has set, where none are brought. */
-const overStored = (
-  stored: PackedRoute,
-  incoming: PackedRoute,
-): PackedRoute => {
-  const keepsFares =
-    !hasFares(incoming) && isSame(stageNames(stored), stageNames(incoming));
-  const {fareMode, baseFare, perStageFare, fares} = keepsFares
-    ? stored
-    : incoming;
-  const groupId = incoming.groupId ?? stored.groupId;
-  return {...incoming, groupId, fareMode, baseFare, perStageFare, fares};
 };
 
 const assertDistinct = (routes: PackedRoute[]): void => {
@@ -99,7 +83,10 @@ export const importRoutes = async (
       assertGroupKnown(incoming, groups);
       const {route: stored, version = 0} =
         known.find(({route}) => route.id === given.id) ?? {};
-      const route = stored ? overStored(stored, incoming) : incoming;
+      const route =
+        stored && !isSameRoute(stored, incoming)
+          ? mergeRoute(stored, incoming).route
+          : incoming;
       if (stored && isSameRoute(stored, route)) {
         counts.unchanged++;
         continue;
