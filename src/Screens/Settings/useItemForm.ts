@@ -1,0 +1,53 @@
+import type {DefaultValues} from 'react-hook-form';
+import type {z} from 'zod';
+import {because} from '@farestub/core/refusal';
+import {searchKey} from '@farestub/core/text';
+import {useAppForm} from '../../hooks';
+import type {Action, AppForm} from '../../hooks';
+import {useDeletion} from './useDeletion';
+
+export type Named = {id: string; name: string};
+
+interface Options<Item extends Named> {
+  schema: z.ZodType<Item, Item>;
+  item: Item;
+  items: Item[];
+  /** What deleting it does. */
+  consequence: string;
+  save(items: Item[]): Promise<void>;
+}
+
+export interface ItemForm<Item extends Named> {
+  form: AppForm<Item>;
+  /** `null` for an item that is new. */
+  deletion: Action<[]> | null;
+}
+
+/** Edits one item of a short list in the settings, whose names must differ. */
+export const useItemForm = <Item extends Named>({
+  schema,
+  item,
+  items,
+  consequence,
+  save,
+}: Options<Item>): ItemForm<Item> => {
+  const others = items.filter(({id}) => id !== item.id);
+  const isNew = others.length === items.length;
+  const form = useAppForm({
+    schema: schema.refine(
+      ({name}) =>
+        name === item.name ||
+        others.every(other => searchKey(other.name) !== searchKey(name)),
+      because('nameTaken', 'This name is already in the list', ['name']),
+    ),
+    defaultValues: item as DefaultValues<Item>,
+    onSubmit: saved =>
+      save(
+        isNew
+          ? [...items, saved]
+          : items.map(each => (each.id === item.id ? saved : each)),
+      ),
+  });
+  const deletion = useDeletion(item.name, consequence, () => save(others));
+  return {form, deletion: isNew ? null : deletion};
+};
