@@ -6,6 +6,7 @@ import {codeKey} from '@farestub/core/text';
 import {badAnswer, tokenItem} from '../api/client';
 import type {ApiClient} from '../api/client';
 import type {ServiceBase} from '../base';
+import {configSince} from '../catalog/catalog';
 import {refuseKeychain} from '../storage/keychain';
 
 export type SignedIn = ResponseOf<typeof login> & {operatorId: string};
@@ -35,11 +36,11 @@ export const createAccounts = (
       const proof = proofItem(apiUrl, credentials);
       const token = await secrets.get(proof).catch(refuseKeychain);
       const {model, appVersion} = ports.device;
-      const {owner, configVersion} = catalog.edition();
+      const edition = catalog.edition();
       const body = {
         ...credentials,
         device: {id: device.id, model, appVersion, token: token ?? undefined},
-        held: {operatorId: owner, configVersion},
+        held: {operatorId: edition.owner, configVersion: configSince(edition)},
         deferConfig,
       };
       const answer = await api

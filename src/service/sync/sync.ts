@@ -72,11 +72,10 @@ export const createSync = (
     if (canRun && wantedMs < dueMs) {
       unschedule();
       dueMs = wantedMs;
-      // The store shows a failure, and `run` has scheduled the retry.
-      cancelTimer = ports.clock.after(
-        jittered(delayMs),
-        () => void now().catch(() => undefined),
-      );
+      cancelTimer = ports.clock.after(jittered(delayMs), () => {
+        // A round that fails shows that in the store, and sets its own retry.
+        (running ? running.then(now) : now()).catch(() => undefined);
+      });
     }
   };
 
@@ -106,6 +105,7 @@ export const createSync = (
       schedule(SYNC_EVERY_MS);
     } catch (error) {
       finish({problem: isRefusal(error) ? error.code : 'unexpected'});
+      unschedule();
       schedule(Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++));
       throw error;
     }
