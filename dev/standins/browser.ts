@@ -1,6 +1,14 @@
-import {numberMarksOf} from '@farestub/core/money';
+import {listCurrencies, numberMarksOf} from '@farestub/core/money';
 import {version} from '../../package.json';
 import type {Ports} from '../../src/service/ports';
+
+/** A browser names no currency, but most codes begin with their country's. */
+const currencyIn = (localeTag: string): string | null => {
+  const {region} = new Intl.Locale(localeTag);
+  return (
+    listCurrencies().find(({code}) => code.slice(0, 2) === region)?.code ?? null
+  );
+};
 
 /** What the app asked of the phone that a browser has no way to do. */
 export interface Requests {
@@ -42,7 +50,7 @@ export const createBrowserStandIns = (): BrowserStandIns => {
       locale: {
         tags: () => [localeTag],
         numberMarks: () => numberMarksOf(localeTag),
-        currencyCode: () => null,
+        currencyCode: () => currencyIn(localeTag),
       },
       haptics: {play: kind => requests.haptics.push(kind)},
       background: {

@@ -96,6 +96,9 @@ export const createFormat = (
     date: local,
     time: instant => local(instant, 'time'),
     dateTime: (instant, style) =>
-      `${local(instant, style)} ${local(instant, 'time')}`,
+      // A bare day would run into the hour: Jan 8 4:06.
+      [local(instant, style), local(instant, 'time')].join(
+        style === 'dayMonth' ? ', ' : ' ',
+      ),
   };
 };

@@ -7,14 +7,17 @@ export interface NamedCurrency extends Currency {
   name: string;
 }
 
-// ISO 4217 also lists metals, funds and test codes, all under X.
+// ISO 4217 also lists funds, and under X metals and test codes.
+const FUNDS = ['BOV', 'CHE', 'CHW', 'COU', 'MXV', 'USN', 'UYI'];
 const SHARED_CURRENCIES = ['XAF', 'XCD', 'XCG', 'XOF', 'XPF'];
 
 /** The ISO 4217 currencies that a fare can be paid in. */
 export const listCurrencies = (): NamedCurrency[] =>
   data.flatMap(({code, digits, currency: name}) => {
     const parsed = currencySchema.safeParse({code, decimals: digits});
-    const isMoney = !code.startsWith('X') || SHARED_CURRENCIES.includes(code);
+    const isMoney = code.startsWith('X')
+      ? SHARED_CURRENCIES.includes(code)
+      : !FUNDS.includes(code);
     return parsed.success && isMoney ? [{...parsed.data, name}] : [];
   });
 
