@@ -1,3 +1,4 @@
 export * from './fill';
+export * from './formula';
 export * from './pairs';
 export * from './restage';

@@ -1,4 +1,5 @@
-export {IMPORT_LIMITS} from './limits';
+export * from './intoRoute';
+export {IMPORT_LIMITS, MEGABYTE} from './limits';
 export {mergeRoute} from './merge';
 export * from './messages';
 export * from './paste';

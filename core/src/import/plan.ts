@@ -1,4 +1,4 @@
-import {LIMITS} from '../model';
+import {LIMITS, hasFares} from '../model';
 import type {PackedRoute, RouteGroup} from '../model';
 import {nameKey} from './cells';
 import {
@@ -127,9 +127,7 @@ export const planImport = async (
   untouched
     .filter(({id}) => isFromFeed(id) && families.has(familyOf(id)))
     .forEach(({code}) => report.warn('routeNotInFeed', {route: code}));
-  const unpriced = changes.filter(
-    ({route}) => route.fareMode === 'matrix' && route.fares === '',
-  );
+  const unpriced = changes.filter(({route}) => !hasFares(route));
   if (unpriced.length > 0) {
     report.warn('routesUnpriced', {total: unpriced.length});
   }

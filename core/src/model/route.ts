@@ -106,6 +106,9 @@ export const summarizeRoute = ({
   stageCount: stages.length,
 });
 
+export const hasFares = (route: PackedRoute): boolean =>
+  route.fareMode === 'perStage' || route.fares !== '';
+
 export const unpackRoute = (packed: PackedRoute): Route => {
   const fares = FareMatrix.unpack(packed.stages.length, packed.fares);
   if (!fares) {

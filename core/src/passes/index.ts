@@ -1,5 +1,22 @@
 import type {Pass} from '../model';
 import {Refusal} from '../refusal';
+import {shiftDay} from '../time';
+
+/** A month from 8 January ends on 7 February, and one from the 31st on the 28th. */
+export const lastDayOf = (first: string, months: number): string => {
+  const next = shiftDay(first, months, 'month');
+  return next.slice(-2) === first.slice(-2) ? shiftDay(next, -1) : next;
+};
+
+export type PassStanding = 'valid' | 'expired' | 'notYetValid';
+
+/** Both of a pass's days are inclusive. */
+export const standingOf = (pass: Pass, today: string): PassStanding => {
+  if (today > pass.validTo) {
+    return 'expired';
+  }
+  return today < pass.validFrom ? 'notYetValid' : 'valid';
+};
 
 export interface PassUse {
   routeId: string;
@@ -13,10 +30,11 @@ export const acceptPass = (pass: Pass | null, use: PassUse): Pass => {
   if (!pass) {
     throw new Refusal('passUnknown', 'Pass not found');
   }
-  if (use.today > pass.validTo) {
+  const standing = standingOf(pass, use.today);
+  if (standing === 'expired') {
     throw new Refusal('passExpired', 'Pass expired', {day: pass.validTo});
   }
-  if (use.today < pass.validFrom) {
+  if (standing === 'notYetValid') {
     throw new Refusal('passNotYetValid', 'Pass not valid yet', {
       day: pass.validFrom,
     });
