@@ -50,19 +50,32 @@ export const useRead = <Definition extends Endpoint>(
   };
 };
 
+type Caller<Definition extends Endpoint> = (
+  request: RequestOf<Definition>,
+) => Promise<ResponseOf<Definition>>;
+
+const useCaller = <Definition extends Endpoint>(
+  definition: Definition,
+  send: (call: Call) => {unwrap: () => Promise<unknown>},
+): Caller<Definition> =>
+  useCallback(
+    request =>
+      send(describe(definition, request)).unwrap() as Promise<
+        ResponseOf<Definition>
+      >,
+    [send, definition],
+  );
+
 /** Calls an endpoint on demand. The promise rejects with a `Failure`. */
 export const useWrite = <Definition extends Endpoint>(
   definition: Definition,
-): ((request: RequestOf<Definition>) => Promise<ResponseOf<Definition>>) => {
-  const [write] = portalApi.useWriteMutation();
-  return useCallback(
-    request =>
-      write(describe(definition, request)).unwrap() as Promise<
-        ResponseOf<Definition>
-      >,
-    [write, definition],
-  );
-};
+): Caller<Definition> => useCaller(definition, portalApi.useWriteMutation()[0]);
+
+/** Reads an endpoint on demand, for a change that must start from the latest. */
+export const useReadNow = <Definition extends Endpoint>(
+  definition: Definition,
+): Caller<Definition> =>
+  useCaller(definition, portalApi.useReadNowMutation()[0]);
 
 /** Saves an endpoint's answer as a file. A plain link could not carry the token. */
 export const useDownload = <Definition extends Endpoint>(

@@ -9,6 +9,7 @@ import type {Failure} from './failure';
 
 const READ_TIMEOUT_MS = 30_000;
 const WRITE_TIMEOUT_MS = 120_000;
+const GZIP_FROM_LENGTH = 64 * 1024;
 
 /**
  * Every read carries this tag, and every write invalidates it. Only the few
@@ -28,14 +29,31 @@ const tagsOf = (
 
 const send = fetchBaseQuery({baseUrl: '/'});
 
+/** An imported network is megabytes of JSON, and a fraction of that gzipped. */
+const encode = async (
+  body: unknown,
+): Promise<{body: unknown; headers: object}> => {
+  const json = JSON.stringify(body) ?? '';
+  if (json.length < GZIP_FROM_LENGTH) {
+    return {body, headers: {}};
+  }
+  const gzipped = new Response(
+    new Blob([json]).stream().pipeThrough(new CompressionStream('gzip')),
+    {headers: {'content-type': 'application/json'}},
+  );
+  return {body: await gzipped.blob(), headers: {'content-encoding': 'gzip'}};
+};
+
 const baseQuery: BaseQueryFn<FetchArgs & Call, unknown, Failure> = async (
   {isPublic, ...call},
   api,
 ) => {
   const {token} = selectSession(api.getState() as {session: SessionState});
   const bearer = isPublic ? null : token;
+  const {body, headers} = await encode(call.body);
+  const authorization = bearer ? `Bearer ${bearer}` : undefined;
   const {data, error} = await send(
-    {...call, headers: bearer ? {authorization: `Bearer ${bearer}`} : {}},
+    {...call, body, headers: {...headers, authorization}},
     api,
     {},
   );
@@ -60,6 +78,10 @@ export const portalApi = createApi({
     read: build.query<unknown, Call>({
       query: call => ({...call, timeout: READ_TIMEOUT_MS}),
       providesTags: tagsOf,
+    }),
+    /** A read that no cache answers or keeps. */
+    readNow: build.mutation<unknown, Call>({
+      query: call => ({...call, timeout: WRITE_TIMEOUT_MS}),
     }),
     write: build.mutation<unknown, Call>({
       query: call => ({...call, timeout: WRITE_TIMEOUT_MS}),

@@ -1,0 +1,56 @@
+import type {Problem} from '@farestub/core/import';
+import {Badge, Text} from '@mantine/core';
+import type {ReactNode} from 'react';
+import {DataTable} from '../../components';
+import type {Column} from '../../components';
+
+const placeOf = ({source, row}: Problem): string =>
+  row === null
+    ? (source ?? '–')
+    : source
+      ? `${source}, row ${row}`
+      : `Row ${row}`;
+
+const WRAPPING = {size: 'sm', style: {overflowWrap: 'anywhere'}} as const;
+
+const COLUMNS: Column<Problem>[] = [
+  {
+    header: 'Kind',
+    width: 1,
+    cell: ({severity}) =>
+      severity === 'error' ? (
+        <Badge color="red">Error</Badge>
+      ) : (
+        <Badge color="yellow">Warning</Badge>
+      ),
+  },
+  {
+    header: 'Where',
+    width: '22%',
+    cell: problem => (
+      <Text {...WRAPPING} fw={600}>
+        {placeOf(problem)}
+      </Text>
+    ),
+  },
+  {
+    header: 'Problem',
+    cell: ({message}) => <Text {...WRAPPING}>{message}</Text>,
+  },
+];
+
+export const ProblemList = ({
+  problems,
+  maxHeight,
+}: {
+  problems: Problem[];
+  maxHeight?: number;
+}): ReactNode => (
+  <DataTable
+    label="Problems"
+    columns={COLUMNS}
+    rows={problems}
+    rowKey={problem => problems.indexOf(problem)}
+    maxHeight={maxHeight}
+  />
+);

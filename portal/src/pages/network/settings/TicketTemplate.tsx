@@ -1,0 +1,54 @@
+import {LIMITS, printTemplateSchema} from '@farestub/core/model';
+import {COMMAND_SETS} from '@farestub/core/printing';
+import {SimpleGrid, Stack, TextInput, Textarea} from '@mantine/core';
+import type {ReactNode} from 'react';
+import {Panel} from '../../../components';
+import {EditorForm} from '../editor/EditorForm';
+import {SlipPreview} from './SlipPreview';
+import {useSettingsEditor} from './useSettingsEditor';
+import type {PartProps} from './useSettingsEditor';
+
+export const TicketTemplate = ({saved}: PartProps): ReactNode => {
+  const editor = useSettingsEditor({
+    saved,
+    schema: printTemplateSchema,
+    names: {header: 'header', footer: 'footer', cutterHex: 'cutter code'},
+    valuesOf: ({settings}) => settings.template,
+    apply: (template, to) => ({...to, settings: {...to.settings, template}}),
+  });
+  const {values, getInputProps} = editor.form;
+
+  return (
+    <EditorForm editor={editor}>
+      <SimpleGrid cols={{base: 1, lg: 2}} spacing="lg">
+        <Panel
+          title="Header and footer"
+          description="Printed on every ticket and report.">
+          <Stack>
+            <Textarea
+              label="Header"
+              placeholder="Company name, address, tax number"
+              description="Its first line prints in bold."
+              rows={4}
+              {...getInputProps('header')}
+            />
+            <Textarea
+              label="Footer"
+              placeholder="A greeting, or a number for complaints"
+              rows={3}
+              {...getInputProps('footer')}
+            />
+            <TextInput
+              label="Cutter code"
+              description={`Up to ${LIMITS.cutterBytes} bytes in hex, sent after the footer. Most thermal printers cut on ${COMMAND_SETS.escpos.usualCutterHex}. Leave it empty if yours have no cutter.`}
+              autoComplete="off"
+              spellCheck={false}
+              {...getInputProps('cutterHex')}
+            />
+          </Stack>
+        </Panel>
+        <SlipPreview template={values} />
+      </SimpleGrid>
+    </EditorForm>
+  );
+};
