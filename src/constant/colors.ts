@@ -6,6 +6,7 @@ export const FIXED = {black: '#000000', white: '#FFFFFF'};
 export const lightColors = {
   primary: BRAND.navy,
   primaryTint: '#E4EBF8',
+  chartBar: '#7C94C4',
   onPrimary: '#FFFFFF',
   page: '#FFFFFF',
   groupedPage: '#F2F2F7',
@@ -31,6 +32,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   primary: BRAND.sky,
   primaryTint: '#1B3358',
+  chartBar: '#566F99',
   onPrimary: '#0B1320',
   page: '#0B1320',
   groupedPage: '#0B1320',

@@ -1,8 +1,10 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
+import {Expenses} from './Expenses';
 
-export {ExpensesTab} from './ExpensesTab';
+export {Expenses as ExpensesTab};
 
-export type ExpensesParams = Record<never, never>;
+export type ExpensesParams = {TripExpenses: undefined};
 
-export const expensesScreens: ScreenMap<ExpensesParams> = {};
+export const expensesScreens: ScreenMap<ExpensesParams> = {
+  TripExpenses: Expenses,
+};

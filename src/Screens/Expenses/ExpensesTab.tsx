@@ -1,9 +1,0 @@
-// SKELETON: its owner replaces this file.
-import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../Components';
-
-export const ExpensesTab = (): ReactNode => {
-  const {t} = useTranslation();
-  return <Screen title={t('tabs.Expenses')} />;
-};

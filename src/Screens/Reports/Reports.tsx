@@ -1,0 +1,151 @@
+import {memo, useEffect, useRef, useState} from 'react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import type {PeriodReport, TripReport} from '@farestub/core/reports';
+import {
+  ListRow,
+  Loaded,
+  Row,
+  Screen,
+  SegmentedTabs,
+  Skeleton,
+} from '../../Components';
+import {SPACE} from '../../constant';
+import {useAppNavigation, useServices} from '../../hooks';
+import {NoTrip} from './NoTrip';
+import {PeriodFigures} from './PeriodFigures';
+import {TripFigures} from './TripFigures';
+import {PeriodStepper} from './parts/PeriodStepper';
+import {PrintButton} from './parts/PrintButton';
+import {useReport} from './parts/useReport';
+import {VIEWS, useReportChoice} from './useReportChoice';
+
+interface Shown {
+  live?: TripReport | null;
+  periods?: PeriodReport[];
+}
+
+export const Reports = (): ReactNode => {
+  const {t} = useTranslation();
+  const {reports} = useServices();
+  const {navigate} = useAppNavigation();
+  const {view, day, today, setView, setDay, openDay} = useReportChoice();
+  const [currencyCode, setCurrencyCode] = useState('');
+  const scroller = useRef<ScrollView>(null);
+  const loader = useReport<Shown>(
+    async () =>
+      view === 'trip'
+        ? {live: reports.liveTrip()}
+        : {periods: await reports.period(view, day)},
+    [view, day],
+  );
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [view, day]);
+
+  const {live, periods = []} = loader.data ?? {};
+  const period =
+    periods.find(({currency}) => currency.code === currencyCode) ?? periods[0];
+
+  return (
+    <Screen
+      title={t('tabs.Reports')}
+      action={{
+        label: t('cashUp.open'),
+        onPress: () => navigate('CashUp', view === 'day' ? {day} : undefined),
+      }}
+      scroll={false}
+      padded={false}
+      header={
+        <SegmentedTabs
+          label={t('reports.views.label')}
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`reports.views.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+      footer={
+        live ? (
+          <Row equal gap={SPACE.small}>
+            <PrintButton
+              compact
+              variant="secondary"
+              kind="check"
+              report={reports.check}
+            />
+            <PrintButton compact kind="trip" report={() => live} />
+          </Row>
+        ) : (
+          period?.trips[0] && (
+            <PrintButton kind={period.period.kind} report={() => period} />
+          )
+        )
+      }>
+      <ScrollView ref={scroller} contentContainerStyle={styles.page}>
+        {view !== 'trip' && (
+          <PeriodStepper
+            kind={view}
+            day={day}
+            today={today}
+            onChange={setDay}
+          />
+        )}
+        {period && periods.length > 1 && (
+          <SegmentedTabs
+            kind="choice"
+            label={t('reports.currency')}
+            options={periods.map(({currency: {code}}) => ({
+              value: code,
+              label: code,
+            }))}
+            value={period.currency.code}
+            onChange={setCurrencyCode}
+          />
+        )}
+        <Loaded loader={loader} skeleton={<Skeleton card={240} rows={1} />}>
+          {() =>
+            period ? (
+              <PeriodFigures report={period} onOpenDay={openDay} />
+            ) : (
+              <LiveTrip report={live} />
+            )
+          }
+        </Loaded>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const LiveTrip = memo(({report}: {report: Shown['live']}): ReactNode => {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  return report ? (
+    <TripFigures report={report}>
+      <ListRow
+        icon="clipboard-check-outline"
+        title={t('sheet.titles.check')}
+        onPress={() => navigate('CheckReport')}
+      />
+      <ListRow
+        icon="history"
+        title={t('reports.allTrips')}
+        onPress={() => navigate('AllTrips')}
+      />
+    </TripFigures>
+  ) : (
+    <NoTrip message={t('reports.noTripAdvice')} />
+  );
+});
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.section,
+  },
+});
