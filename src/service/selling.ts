@@ -34,7 +34,7 @@ export interface Selling {
 
 export const createSelling = (
   {ledger, catalog, store}: ServiceBase,
-  printing: Pick<Printing, 'printSale'>,
+  printing: Pick<Printing, 'beginWithSale' | 'printSale'>,
   tracking: Pick<Tracking, 'position'>,
 ): Selling => {
   const noOpenTrip = (): never => {
@@ -75,15 +75,15 @@ export const createSelling = (
     sale,
     {needsReconciliation, alongside} = {},
   ) => {
-    const tickets = await ledger.transact(async tx => {
+    const {tickets, slip} = await ledger.transact(async tx => {
       const issued = await recordSale(tx, sale, {
         position: tracking.position(),
         needsReconciliation,
       });
       await alongside?.(tx, issued);
-      return issued;
+      return {tickets: issued, slip: await printing.beginWithSale(tx, issued)};
     });
-    printing.printSale(tickets);
+    printing.printSale(tickets, slip);
     return tickets;
   };
 

@@ -39,6 +39,7 @@ export interface Link {
   scan(): Promise<ScanResult>;
   /** Does nothing when already connected to that printer. */
   connect(address: string, limitMs?: number): Promise<void>;
+  isConnectedTo(address: string | undefined): boolean;
   write(bytes: Uint8Array): Promise<void>;
   /** How many writes have been handed to the printer, those that failed included. */
   writeCount(): number;
@@ -120,6 +121,7 @@ export const createLink = (
       connectedTo = address;
       store.dispatch(printerChanged({fault: null}));
     },
+    isConnectedTo: address => connectedTo === address,
     async write(bytes) {
       if (connectedTo === null) {
         fail('offline');

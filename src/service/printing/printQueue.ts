@@ -24,6 +24,8 @@ export interface PrintJob {
 /** Everything that goes to the printer, one job at a time. */
 export interface PrintQueue {
   run(job: PrintJob): Promise<void>;
+  /** A job would start at once: the printer is connected and nothing is ahead. */
+  isFree(): boolean;
   /** Resolves once no job is left. */
   idle(): Promise<void>;
 }
@@ -90,6 +92,7 @@ export const createPrintQueue = (
           draining = drain();
         }
       }),
+    isFree: () => jobs.length === 0 && link.isConnectedTo(paired()?.address),
     idle: () => draining,
   };
 };

@@ -23,6 +23,8 @@ import type {ServiceBase} from '../base';
 import {keys} from '../ledger/layout';
 import type {SerialRange} from '../ledger/serialRanges';
 import {leaveReprintQueue} from '../ledger/slips';
+import type {Slip} from '../ledger/slips';
+import type {Transaction} from '../ledger/transaction';
 import {createOncePerTap} from './doubleTap';
 import {TIMEOUTS_MS, createLink} from './link';
 import type {ScanResult} from './link';
@@ -30,15 +32,19 @@ import {createPacer} from './pacer';
 import {createPrintQueue} from './printQueue';
 import {isQueued, nextQueued, readQueuePage} from './reprintQueue';
 import type {QueuePage} from './reprintQueue';
-import {printSlip} from './slipJob';
-import type {SlipRequest} from './slipJob';
+import {createSlipJobs} from './slipJobs';
 import {createTimers} from './timers';
 import {wordingOf} from './wording';
 
 /** A method that prints resolves at its last byte, or rejects with a `Refusal`. */
 export interface Printing {
+  /**
+   * With the printer free, begins the slip in its sale's own commit, so that
+   * paper waits for one write and not two. Hand the result to `printSale`.
+   */
+  beginWithSale(tx: Transaction, tickets: Ticket[]): Promise<Slip | null>;
   /** Returns at once and never throws. A slip that fails stays in the reprint queue. */
-  printSale(tickets: Ticket[]): void;
+  printSale(tickets: Ticket[], begun?: Slip | null): void;
   /** The ticket's whole sale: the original if no byte of it was ever sent, else DUPLICATE. */
   reprint(ticketId: string): Promise<void>;
   printReport(sheet: ReportSheet): Promise<void>;
@@ -71,6 +77,7 @@ export const createPrinting = (base: ServiceBase): Printing => {
   const timers = createTimers(base);
   const link = createLink(base, timers);
   const queue = createPrintQueue(base, link, createPacer(link, timers));
+  const slips = createSlipJobs(base, link, queue);
   const oncePerTap = createOncePerTap(timers.nowMs);
   let printAllBelow = 0;
 
@@ -82,9 +89,6 @@ export const createPrinting = (base: ServiceBase): Printing => {
       printerChanged({stranded: ledger.view().awaitingPrint > 0}),
     );
 
-  const runSlip = (request: SlipRequest, handPaced = false): Promise<void> =>
-    queue.run({handPaced, print: send => printSlip(base, link, request, send)});
-
   const reprint = async (anyTicketId: string): Promise<void> => {
     const head = ledger.head();
     const ticket = await ledger.read(keys.record('tickets', anyTicketId));
@@ -92,7 +96,10 @@ export const createPrinting = (base: ServiceBase): Printing => {
     const waits =
       anyTicketId === ticketId(head.device.id, serial) &&
       isQueued(head, [serial, serial]);
-    await runSlip({anyTicketId, whileQueued: waits ? [serial, serial] : null});
+    await slips.print({
+      anyTicketId,
+      whileQueued: waits ? [serial, serial] : null,
+    });
   };
 
   const printAll = async (): Promise<void> => {
@@ -102,7 +109,7 @@ export const createPrinting = (base: ServiceBase): Printing => {
       serial < printAllBelow;
       serial = after(serial)
     ) {
-      await runSlip({
+      await slips.print({
         anyTicketId: ticketId(ledger.head().device.id, serial),
         whileQueued: [serial, serial],
       });
@@ -124,15 +131,9 @@ export const createPrinting = (base: ServiceBase): Printing => {
   }
 
   return {
-    printSale(tickets) {
-      const [first] = tickets;
-      if (first && ledger.head().device.printer) {
-        const last = first.serial + tickets.length - 1;
-        runSlip(
-          {anyTicketId: first.id, whileQueued: [first.serial, last]},
-          true,
-        ).catch(noteStranded);
-      }
+    beginWithSale: slips.beginWithSale,
+    printSale(tickets, begun = null) {
+      slips.printSale(tickets, begun).catch(noteStranded);
     },
     reprint: id => oncePerTap(id, () => reprint(id)),
     printReport: sheet =>
