@@ -2,7 +2,7 @@ import type {TripRequest} from '../../src/service/trips';
 import type {PayingOperator} from './payments';
 import {TEST_PRINTER, createTestPhone} from './phone';
 import type {TestServer} from './server';
-import {settle} from './virtualClock';
+import {tapWire} from './wire';
 
 /** A phone on a trip, linked to a real server. Its time moves only between requests. */
 export const payingBus = async (
@@ -11,25 +11,12 @@ export const payingBus = async (
   trip: Partial<TripRequest> = {},
 ) => {
   const phone = createTestPhone();
-  const underWay = new Set<Promise<unknown>>();
-  phone.fetch = (...args) => {
-    const answer = fetch(...args)
-      .then(async response => new Response(await response.text(), response))
-      .finally(() => underWay.delete(answer));
-    underWay.add(answer);
-    return answer;
-  };
-  const idle = async () => {
-    for (let quiet = 0; quiet < 5; quiet = underWay.size ? 0 : quiet + 1) {
-      await Promise.allSettled(underWay);
-      await settle();
-    }
-  };
+  const {wait} = tapWire(phone);
 
   const bus = {
     phone,
     app: await phone.launch(),
-    wait: (ms = 0) => phone.clock.advance(ms, idle),
+    wait,
     async relaunch() {
       bus.app = await phone.launch();
       await bus.wait();
