@@ -16,6 +16,8 @@ export interface SaleForm {
   passes: Pass[];
   /** The bus left the boarding stop before payment, which took the destination away. */
   overtaken: boolean;
+  /** From the tap on Pay Cash until the form is cleared, or the save has failed. */
+  issuing: boolean;
 }
 
 interface WithSale {
@@ -28,6 +30,7 @@ const BLANK: SaleForm = {
   quantities: {adult: 1},
   passes: [],
   overtaken: false,
+  issuing: false,
 };
 
 const saleSlice = createSlice({
@@ -94,8 +97,11 @@ export const selectHalfEntered = ({sale}: WithSale): boolean =>
   Object.values(sale.quantities).filter(Boolean).length > 1;
 
 const selectDraft = createSelector(
-  (state: WithSale) => state.sale,
-  ({fromOrder, toOrder, quantities, passes}): SaleDraft | null =>
+  ({sale}: WithSale) => sale.fromOrder,
+  ({sale}: WithSale) => sale.toOrder,
+  ({sale}: WithSale) => sale.quantities,
+  ({sale}: WithSale) => sale.passes,
+  (fromOrder, toOrder, quantities, passes): SaleDraft | null =>
     fromOrder === null || toOrder === null
       ? null
       : {

@@ -71,7 +71,7 @@ test('a good pass rides once at zero, and each refusal has its message', async (
   await phone.button('Pass: one more').click();
   await check(phone, 'M-1', 'Pass already used on this trip');
   await check(phone, 'M-4', 'Pass accepted');
-  await phone.button('Done').click();
+  await phone.button('Done').dblclick();
   await phone.button('Pay Cash ₱17.00').click();
   await expect(
     phone.screen.getByRole('group', {name: 'On board: 3'}),

@@ -103,7 +103,9 @@ test('a quantity of 51 gets a message at its field, and a label means one only',
   await expect(phone.field('Adult')).toHaveValue('51');
 
   await phone.field('Adult').fill('50');
-  await phone.button('Done').click();
+  // Pay Cash lies under this button, and must not get the second tap.
+  await phone.button('Done').dblclick();
+  expect(await slipsOnceIdle(phone)).toEqual([]);
   await expect(payCash(phone)).toHaveAccessibleName('Pay Cash ₱870.00');
   await expect(phone.button('Adult: one more')).toBeDisabled();
 

@@ -12,6 +12,7 @@ import {
 import type {Dispatch, ReactNode, SetStateAction} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useProvided} from '../../hooks/useProvided';
+import {TapShield} from './TapShield';
 
 type Layers = ReadonlyMap<string, ReactNode>;
 
@@ -44,6 +45,7 @@ export const OverlayHost = ({children}: Props): ReactNode => {
         style={styles.fill}>
         {children}
       </View>
+      <TapShield covered={layers.length > 0} />
       {layers.map(([id, layer], index) => (
         <View
           key={id}

@@ -104,14 +104,14 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
       <View style={styles.foot}>
         <Text
           variant={roomy ? 'subheading' : 'small'}
-          weight="extraBold"
+          weight={fare === null ? 'semiBold' : 'extraBold'}
           color={chosen ? 'onPrimary' : fareInk}
-          numberOfLines={1}
+          numberOfLines={fare === null ? 2 : 1}
           adjustsFontSizeToFit
           style={styles.fare}>
           {price}
         </Text>
-        {roomy && (
+        {fare !== null && (
           <Text variant="small" color={chosen ? 'onPrimary' : 'muted'}>
             {order}
           </Text>

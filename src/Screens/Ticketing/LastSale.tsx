@@ -11,7 +11,6 @@ import {
   themedStyles,
   useAppDispatch,
   useAppNavigation,
-  useAppSelector,
   useFormat,
   useHaptics,
   useServices,
@@ -23,6 +22,7 @@ import {ChangeDue} from './ChangeDue';
 import {StackedButton} from './StackedButton';
 import type {Journey} from './journey';
 import {repeatOf} from './repeatOf';
+import {useAfterSale} from './useAfterSale';
 import {useSingleTap} from './useSingleTap';
 
 /** Printing revises a ticket too, and that changes nothing here. */
@@ -37,7 +37,7 @@ export const LastSale = ({journey}: {journey: Journey}): ReactNode => {
   const navigation = useAppNavigation();
   const [givingChange, setGivingChange] = useState(false);
   const {trip} = journey;
-  const sold = useAppSelector(
+  const sold = useAfterSale(
     state => state.ledger.open?.book.lastSale ?? [],
     looksSame,
   );

@@ -5,17 +5,15 @@ import {Text, Touchable} from '../../Components';
 import {RADIUS, SIZE, SPACE} from '../../constant';
 import {
   themedStyles,
-  useAction,
   useAppNavigation,
   useAppSelector,
   useFormat,
-  useHaptics,
-  useServices,
 } from '../../hooks';
 import {describeError} from '../../i18n/messages';
-import {saleIssued, selectQuote} from '../../redux/saleSlice';
+import {selectQuote} from '../../redux/saleSlice';
 import {StackedButton} from './StackedButton';
 import type {Journey} from './journey';
+import {useCashSale} from './useCashSale';
 
 export const PayRow = ({journey}: {journey: Journey}): ReactNode => {
   const styles = useStyles();
@@ -56,18 +54,8 @@ const PayCash = ({journey}: {journey: Journey}): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
   const format = useFormat();
-  const {selling, store} = useServices();
-  const haptics = useHaptics();
   const quote = useAppSelector(selectQuote);
-
-  const pay = useAction(async () => {
-    // A tap can land between a change and its render. Only what was shown is sold.
-    if (quote.status === 'priced' && quote === selectQuote(store.getState())) {
-      await selling.sellForCash(quote.draft);
-      store.dispatch(saleIssued(quote.draft));
-      haptics.play('success');
-    }
-  });
+  const pay = useCashSale(quote);
 
   const priced = quote.status === 'priced';
   const label = t(
@@ -90,7 +78,7 @@ const PayCash = ({journey}: {journey: Journey}): ReactNode => {
     <Touchable
       aria-label={`${label} ${detail}`}
       disabled={!priced}
-      onPress={pay.run}
+      onPress={pay}
       style={[styles.cash, !priced && styles.waiting]}>
       <Text
         variant={priced ? 'caption' : 'subheading'}

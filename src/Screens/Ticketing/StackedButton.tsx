@@ -32,7 +32,7 @@ export const StackedButton = ({
 const styles = StyleSheet.create({
   button: {
     minWidth: 60,
-    maxWidth: 92,
+    maxWidth: 100,
     minHeight: SIZE.target,
     paddingHorizontal: 8,
     alignItems: 'center',

@@ -6,12 +6,13 @@ import {loadOf} from '@farestub/core/reports';
 import type {Load} from '@farestub/core/reports';
 import {Row, Text} from '../../Components';
 import {SPACE} from '../../constant';
-import {useAppSelector, useFormat} from '../../hooks';
+import {useFormat} from '../../hooks';
 import {selectTrip} from '../../redux/ledgerSlice';
 import type {RootState} from '../../redux/store';
 import {WaitingPayments} from '../Payments/WaitingPayments';
 import {GpsBadge} from './GpsBadge';
 import type {Journey} from './journey';
+import {useAfterSale} from './useAfterSale';
 
 const selectLoad = createSelector(
   selectTrip,
@@ -32,7 +33,7 @@ const Count = ({of}: {of: keyof Load}): ReactNode => {
   const {t} = useTranslation();
   const label = t(`ticketing.${of}`);
   const count = useFormat().number(
-    useAppSelector(state => selectLoad(state)?.[of] ?? 0),
+    useAfterSale(state => selectLoad(state)?.[of] ?? 0),
   );
   return (
     <View

@@ -63,7 +63,7 @@ export const Stepper = ({
             weight="bold"
             color={inSale ? 'primary' : 'text'}
             align="center"
-            numberOfLines={1}
+            numberOfLines={inSale ? 1 : 2}
             adjustsFontSizeToFit>
             {kind}
           </Text>

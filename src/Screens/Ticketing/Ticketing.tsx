@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, Screen} from '../../Components';
+import {TapShield} from '../../Components/overlay/TapShield';
 import {SPACE} from '../../constant';
 import {useAppSelector, useInView} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/types';
@@ -42,9 +43,12 @@ export const Ticketing = ({
           />
         )}
       </View>
+      <ReturnShield />
     </Screen>
   );
 };
+
+const ReturnShield = (): ReactNode => <TapShield covered={!useInView()} />;
 
 const TripEnded = ({
   navigation,

@@ -29,5 +29,5 @@ test('names that differ only at the end keep their end', () => {
       'Southern Industrial Park Gate 1',
       'Southern Industrial Park Gate 2',
     ]),
-  ).toEqual(['…Park Gate 1', '…Park Gate 2']);
+  ).toEqual(['Southern …Park Gate 1', 'Southern …Park Gate 2']);
 });

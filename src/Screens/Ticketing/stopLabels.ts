@@ -50,7 +50,7 @@ export const stopLabels = (names: readonly string[]): string[] => {
     if (part.length <= FITS || longest.length < FITS / 2) {
       return part;
     }
-    const cut = shared.find(start => part.length - start.length <= FITS * 0.75);
-    return `…${part.slice((cut ?? longest).length)}`;
+    const cut = shared.find(start => part.length - start.length <= FITS / 2);
+    return `${part.split(/[ -]/)[0]} …${part.slice((cut ?? longest).length)}`;
   });
 };

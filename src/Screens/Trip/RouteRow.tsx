@@ -7,18 +7,31 @@ import type {ListRowProps} from '../../Components';
 import {RADIUS} from '../../constant';
 import {themedStyles} from '../../hooks';
 
+const FITS_PLATE = 8;
+
 export const RouteRow = ({
   route,
   ...props
 }: Partial<ListRowProps> & {route: RouteSummary}): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
+  const stages = t('routePicker.stageCount', {total: route.stageCount});
+  if (route.code.length > FITS_PLATE) {
+    return (
+      <ListRow
+        icon="routes"
+        title={route.name}
+        subtitle={`${route.code} · ${stages}`}
+        {...props}
+      />
+    );
+  }
   return (
     <ListRow
       leading={
         <View style={styles.plate}>
           <Text
-            variant={route.code.length > 5 ? 'small' : 'label'}
+            variant="label"
             weight="extraBold"
             color="onPrimary"
             align="center">
@@ -27,7 +40,7 @@ export const RouteRow = ({
         </View>
       }
       title={route.name}
-      subtitle={t('routePicker.stageCount', {total: route.stageCount})}
+      subtitle={stages}
       {...props}
     />
   );
@@ -36,7 +49,6 @@ export const RouteRow = ({
 const useStyles = themedStyles(colors => ({
   plate: {
     minWidth: 52,
-    maxWidth: 96,
     minHeight: 36,
     padding: 6,
     justifyContent: 'center',

@@ -25,11 +25,9 @@ export const indexRoutes = (
     ]),
   );
   routes.forEach(route => filled.get(route.groupId)?.routes.push(route));
-  const search = createSearch(
-    routes,
-    ({code, name, groupId}) =>
-      `${code} ${name} ${filled.get(groupId)?.name ?? ''}`,
-  );
+  const textOf = ({code, name, groupId}: RouteSummary): string =>
+    `${code} ${name} ${filled.get(groupId)?.name ?? ''}`;
+  let search: RouteIndex['search'] | undefined;
   return {
     routes,
     groups: [...filled.values()].filter(group => group.routes.length > 0),
@@ -37,7 +35,7 @@ export const indexRoutes = (
       const typedCode = query.trim().toUpperCase();
       const isTyped = ({code}: RouteSummary): boolean =>
         code.toUpperCase() === typedCode;
-      const found = search(query);
+      const found = (search ??= createSearch(routes, textOf))(query);
       return [
         ...found.filter(isTyped),
         ...found.filter(route => !isTyped(route)),
