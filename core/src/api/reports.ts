@@ -32,7 +32,7 @@ export const GONE_AFTER_S = 24 * 60 * 60;
 const DAY_MS = 86_400_000;
 
 /** Both days are included. A trip and all its tickets count on the trip's `day`. */
-const periodQuery = z
+export const periodQuery = z
   .object({from: dayField, to: dayField})
   .refine(
     ({from, to}) => from <= to,
