@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Currency} from '@farestub/core/model';
 import {listCurrencies, wholeUnit} from '@farestub/core/money';
 import {Button, Card, Text} from '../../Components';
@@ -22,8 +22,9 @@ export const CurrencyCard = ({currency, onChange}: Props): ReactNode => {
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
   const name = listCurrencies().find(({code}) => code === currency?.code)?.name;
+  const Container = currency ? Card : View;
   return (
-    <Card style={styles.card}>
+    <Container style={styles.card}>
       {currency && (
         <>
           <Text variant="display" align="center">
@@ -54,7 +55,7 @@ export const CurrencyCard = ({currency, onChange}: Props): ReactNode => {
           />
         </>
       )}
-    </Card>
+    </Container>
   );
 };
 

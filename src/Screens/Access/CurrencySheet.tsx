@@ -1,100 +1,63 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Currency} from '@farestub/core/model';
 import {currencyOf, listCurrencies} from '@farestub/core/money';
-import type {NamedCurrency} from '@farestub/core/money';
-import {createSearch, sortNaturally} from '@farestub/core/text';
-import {
-  Divider,
-  EmptyState,
-  Icon,
-  ListRow,
-  SearchField,
-  Sheet,
-} from '../../Components';
-import {useListFromTop} from '../../hooks/useListFromTop';
+import {sortNaturally} from '@farestub/core/text';
+import {Icon, ListRow, Sheet} from '../../Components';
+import {SearchList, codeAndName} from '../Settings/SearchList';
 
-interface ListProps {
-  /** An ISO 4217 code. */
+interface Props {
+  visible: boolean;
+  /** An ISO 4217 code. It is listed first. */
   selected: string | undefined;
   onChoose(currency: Currency): void;
-}
-
-interface Props extends ListProps {
-  visible: boolean;
-  /** Also follows a choice. */
+  /** Called on dismissal, and before `onChoose`. */
   onClose(): void;
 }
 
-export const CurrencySheet = ({
-  visible,
-  selected,
-  onChoose,
-  onClose,
-}: Props): ReactNode => {
+export const CurrencySheet = (props: Props): ReactNode => {
   const {t} = useTranslation();
+  const {visible, onClose} = props;
   return (
     <Sheet tall visible={visible} title={t('setUp.currency')} onClose={onClose}>
-      <CurrencyList
-        selected={selected}
-        onChoose={currency => {
-          onClose();
-          onChoose(currency);
-        }}
-      />
+      <CurrencyList {...props} />
     </Sheet>
   );
 };
 
-const CurrencyList = ({selected, onChoose}: ListProps): ReactNode => {
+const CurrencyList = ({selected, onChoose, onClose}: Props): ReactNode => {
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
-  const search = useMemo(
+  const currencies = useMemo(
     () =>
-      createSearch(
-        sortNaturally(listCurrencies(), ({code, name}) =>
-          code === selected ? '' : name,
-        ),
-        ({code, name}) => `${code} ${name}`,
+      sortNaturally(listCurrencies(), ({code, name}) =>
+        code === selected ? '' : name,
       ),
     [selected],
   );
   return (
-    <>
-      <SearchField
-        label={t('setUp.searchCurrencies')}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <FlashList
-        {...useListFromTop<NamedCurrency>(query)}
-        data={search(query)}
-        keyExtractor={({code}) => code}
-        renderItem={({item: {code, name}}) => (
-          <ListRow
-            title={name}
-            value={code}
-            chevron={false}
-            leading={
-              <Icon
-                name={code === selected ? 'radiobox-marked' : 'radiobox-blank'}
-                color={code === selected ? 'primary' : 'fieldBorder'}
-              />
-            }
-            onPress={() => onChoose(currencyOf(code))}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('setUp.noCurrency')}
-            message={t('setUp.noCurrencyAdvice')}
-          />
-        }
-      />
-    </>
+    <SearchList
+      items={currencies}
+      searchLabel={t('setUp.searchCurrencies')}
+      textOf={codeAndName}
+      keyOf={({code}) => code}>
+      {({code, name}) => (
+        <ListRow
+          title={name}
+          value={code}
+          chevron={false}
+          leading={
+            <Icon
+              name={code === selected ? 'radiobox-marked' : 'radiobox-blank'}
+              color={code === selected ? 'primary' : 'fieldBorder'}
+            />
+          }
+          onPress={() => {
+            onClose();
+            onChoose(currencyOf(code));
+          }}
+        />
+      )}
+    </SearchList>
   );
 };

@@ -1,18 +1,21 @@
 import type {ReactNode} from 'react';
 import type {ScreenProps} from '../../Navigations/types';
 import {ModeSetUp} from './ModeSetUp';
+import type {Mode} from './ModeSetUp';
 import {PresentMode} from './PresentMode';
+
+const ROOT_SCREEN_BY_MODE = {linked: 'Tabs', standalone: 'SignIn'} as const;
 
 /** Whoever opens it has asked for the PIN. */
 export const DeviceMode = ({
   navigation,
 }: ScreenProps<'DeviceMode'>): ReactNode => {
-  // Over Sign-in, linking changes the root, and that clears the stack by itself.
-  const overTabs = navigation.getState().routes[0]?.name === 'Tabs';
-  return (
-    <ModeSetUp
-      Chooser={PresentMode}
-      onLinked={() => overTabs && navigation.reset({routes: [{name: 'Tabs'}]})}
-    />
-  );
+  const rootScreen = navigation.getState().routes[0]?.name;
+  // When the root screen changes, the navigator resets the stack itself.
+  const resetStack = (mode: Mode): void => {
+    if (rootScreen === ROOT_SCREEN_BY_MODE[mode]) {
+      navigation.reset({routes: [{name: rootScreen}]});
+    }
+  };
+  return <ModeSetUp Chooser={PresentMode} onModeChanged={resetStack} />;
 };

@@ -3,7 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Currency} from '@farestub/core/model';
 import {Button, Loaded, Screen} from '../../Components';
-import {useAction, useBackButton, useLoader, useServices} from '../../hooks';
+import {useBackButton, useLoader, useServices} from '../../hooks';
+import type {Action} from '../../hooks';
 import {NewPin} from '../Pin/NewPin';
 import {Prompt} from '../Pin/Prompt';
 import {RecoveryKey} from '../Pin/RecoveryKey';
@@ -14,6 +15,7 @@ const STEPS = ['currency', 'pin', 'key'] as const;
 interface Props {
   currency: Currency | null;
   onCurrency(currency: Currency): void;
+  finishSetUp: Action<[Currency]>;
   onBack(): void;
 }
 
@@ -21,6 +23,7 @@ interface Props {
 export const GoStandalone = ({
   currency: chosen,
   onCurrency,
+  finishSetUp,
   onBack,
 }: Props): ReactNode => {
   const {t} = useTranslation();
@@ -28,7 +31,6 @@ export const GoStandalone = ({
   const [index, setIndex] = useState(0);
   const [recoveryKey, setRecoveryKey] = useState('');
   const kept = useLoader(session.standaloneCurrency, []);
-  const finish = useAction(session.goStandalone);
   const currency = kept.data ?? chosen;
   const step = STEPS[index];
   const back = (): void => (index > 0 ? setIndex(index - 1) : onBack());
@@ -39,8 +41,8 @@ export const GoStandalone = ({
     step === 'key' && currency ? (
       <Button
         label={t('pin.key.written')}
-        busy={finish.busy}
-        onPress={() => finish.run(currency)}
+        busy={finishSetUp.busy}
+        onPress={() => finishSetUp.run(currency)}
       />
     ) : (
       <Button

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ComponentType, ReactNode} from 'react';
 import type {Currency, Device} from '@farestub/core/model';
 import {currencyOf, listCurrencies} from '@farestub/core/money';
-import {useServices} from '../../hooks';
+import {useAction, useServices} from '../../hooks';
 import {GoStandalone} from './GoStandalone';
 import {LinkOperator} from './LinkOperator';
 import {useCredentialsForm} from './useCredentialsForm';
@@ -15,7 +15,7 @@ export interface ChooserProps {
 
 interface Props {
   Chooser: ComponentType<ChooserProps>;
-  onLinked?(): void;
+  onModeChanged?(mode: Mode): void;
 }
 
 const suggestCurrency = (regional: string | null): Currency | null => {
@@ -24,7 +24,7 @@ const suggestCurrency = (regional: string | null): Currency | null => {
 };
 
 /** A choice of mode, then its steps. What was entered is held here, so going back loses none of it. */
-export const ModeSetUp = ({Chooser, onLinked}: Props): ReactNode => {
+export const ModeSetUp = ({Chooser, onModeChanged}: Props): ReactNode => {
   const {session, ports} = useServices();
   const [mode, setMode] = useState<Mode | null>(null);
   const [currency, setCurrency] = useState(() =>
@@ -32,7 +32,11 @@ export const ModeSetUp = ({Chooser, onLinked}: Props): ReactNode => {
   );
   const form = useCredentialsForm(async (credentials, apiUrl) => {
     await session.link(apiUrl, credentials);
-    onLinked?.();
+    onModeChanged?.('linked');
+  });
+  const goStandalone = useAction(async (selectedCurrency: Currency) => {
+    await session.goStandalone(selectedCurrency);
+    onModeChanged?.('standalone');
   });
   const back = (): void => setMode(null);
 
@@ -42,6 +46,11 @@ export const ModeSetUp = ({Chooser, onLinked}: Props): ReactNode => {
   return mode === 'linked' ? (
     <LinkOperator form={form} onBack={back} />
   ) : (
-    <GoStandalone currency={currency} onCurrency={setCurrency} onBack={back} />
+    <GoStandalone
+      currency={currency}
+      onCurrency={setCurrency}
+      finishSetUp={goStandalone}
+      onBack={back}
+    />
   );
 };

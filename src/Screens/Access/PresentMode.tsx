@@ -36,7 +36,7 @@ export const PresentMode = ({onChoose}: ChooserProps): ReactNode => {
   } as const;
 
   const choose = useAction(async (next: Mode) => {
-    const confirmLabel = t('deviceMode.changeAnyway');
+    const confirmLabel = t('common.continue');
     if (
       unsent === 0 ||
       (await confirm({...warning, confirmLabel, destructive: true}))
@@ -76,7 +76,7 @@ export const PresentMode = ({onChoose}: ChooserProps): ReactNode => {
           }
         />
         <SettingsRow
-          icon="identifier"
+          icon="pound"
           tone="neutral"
           label={t('deviceMode.deviceId')}
           hint={device.id}

@@ -85,5 +85,5 @@ export const SyncStatus = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  list: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter},
+  list: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small},
 });

@@ -17,14 +17,19 @@ export const SyncSummary = (): ReactNode => {
   const waiting = useAppSelector(state => state.ledger.awaitingSync);
   const version = useAppSelector(state => state.catalog.configVersion);
   const explained = ['revoked', 'expired', 'offline'].includes(standing);
+  const statusProps = {
+    ...SYNC_LOOKS[standing],
+    title: t(`sync.standings.${standing}.title`),
+    message: t(`sync.standings.${standing}.advice`),
+  };
 
   return (
     <View>
-      <EmptyState
-        {...SYNC_LOOKS[standing]}
-        title={t(`sync.standings.${standing}.title`)}
-        message={t(`sync.standings.${standing}.advice`)}
-      />
+      {standing === 'refused' ? (
+        <Banner {...statusProps} style={styles.banner} />
+      ) : (
+        <EmptyState {...statusProps} />
+      )}
       {problem !== null && !explained && (
         <Banner
           tone="warning"
@@ -32,7 +37,7 @@ export const SyncSummary = (): ReactNode => {
             t,
             new Refusal(problem, t('refusals.unexpected')),
           )}
-          style={styles.problem}
+          style={styles.banner}
         />
       )}
       {standing !== 'off' && (
@@ -58,4 +63,4 @@ export const SyncSummary = (): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({problem: {marginBottom: SPACE.gap}});
+const styles = StyleSheet.create({banner: {marginBottom: SPACE.gap}});

@@ -1,21 +1,17 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {isRefusal} from '@farestub/core/refusal';
-import {Loaded, PinInput} from '../../Components';
-import {SIZE} from '../../constant';
+import {PinInput} from '../../Components';
 import {useHaptics, useLoader, useServices} from '../../hooks';
 import {describeError} from '../../i18n/messages';
+import {KeychainLoader} from './KeychainLoader';
 import {LockCountdown} from './LockCountdown';
 
 interface Props {
   /** What it throws shows under the boxes. */
   onAccepted(pin: string): unknown;
 }
-
-/** Holds the boxes' place while the keychain answers. */
-export const PinSpace = (): ReactNode => <View style={styles.space} />;
 
 /** The PIN's boxes, or the countdown while the gate is locked. */
 export const PinCheck = ({onAccepted}: Props): ReactNode => {
@@ -46,7 +42,7 @@ export const PinCheck = ({onAccepted}: Props): ReactNode => {
   };
 
   return (
-    <Loaded loader={lockedUntil} skeleton={<PinSpace />}>
+    <KeychainLoader loader={lockedUntil}>
       {untilMs =>
         untilMs === null ? (
           <PinInput label={t('pin.label')} error={error} onComplete={check} />
@@ -58,8 +54,6 @@ export const PinCheck = ({onAccepted}: Props): ReactNode => {
           />
         )
       }
-    </Loaded>
+    </KeychainLoader>
   );
 };
-
-const styles = StyleSheet.create({space: {height: SIZE.field}});

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Loaded} from '../../Components';
+import {Banner, Button} from '../../Components';
 import {useAppSelector, useLoader, useServices} from '../../hooks';
 import {selectDevice} from '../../redux/ledgerSlice';
-import {PinCheck, PinSpace} from './PinCheck';
+import {KeychainLoader} from './KeychainLoader';
+import {PinCheck} from './PinCheck';
 import {ResetByCode} from './ResetByCode';
 import {ResetByKey} from './ResetByKey';
 
@@ -19,7 +20,7 @@ export const PinEntry = ({onAccepted}: {onAccepted(): void}): ReactNode => {
   const Reset = linked ? ResetByCode : ResetByKey;
 
   return (
-    <Loaded loader={loader} skeleton={<PinSpace />}>
+    <KeychainLoader loader={loader}>
       {isSet => {
         if (resetting) {
           return (
@@ -50,6 +51,6 @@ export const PinEntry = ({onAccepted}: {onAccepted(): void}): ReactNode => {
           </>
         );
       }}
-    </Loaded>
+    </KeychainLoader>
   );
 };

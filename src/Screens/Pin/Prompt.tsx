@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconDisc, Text} from '../../Components';
 import type {IconName} from '../../Components';
 import {SPACE} from '../../constant';
+import {useKeyboardShown} from '../../hooks/useKeyboardShown';
 
 interface Props {
   icon: IconName;
@@ -10,20 +11,26 @@ interface Props {
   message: string;
 }
 
-/** What a step asks for, above its control. */
-export const Prompt = ({icon, title, message}: Props): ReactNode => (
-  <View style={styles.prompt}>
-    <IconDisc name={icon} size={56} />
-    <View aria-live="polite" style={styles.words}>
-      <Text role="heading" aria-level={2} variant="title" align="center">
-        {title}
-      </Text>
-      <Text color="muted" align="center">
-        {message}
-      </Text>
+/**
+ * The heading above a step's input. The icon is hidden while the keyboard is
+ * shown, so that the input and its error fit on a 640 dp screen.
+ */
+export const Prompt = ({icon, title, message}: Props): ReactNode => {
+  const isKeyboardShown = useKeyboardShown();
+  return (
+    <View style={styles.prompt}>
+      {!isKeyboardShown && <IconDisc name={icon} size={56} />}
+      <View aria-live="polite" style={styles.words}>
+        <Text role="heading" aria-level={2} variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   prompt: {alignItems: 'center', gap: SPACE.gap, paddingVertical: SPACE.small},

@@ -18,6 +18,7 @@ const ERRAND_MS = 10 * 60_000;
 
 /** The screens that only the PIN opens, from Settings or from anywhere else. */
 const GUARDED = new Set([
+  'AuditTrail',
   'Backup',
   'DeviceMode',
   'ExpenseTypes',

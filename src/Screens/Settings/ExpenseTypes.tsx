@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 import {expenseTypeSchema} from '@farestub/core/model';
 import type {ExpenseType} from '@farestub/core/model';
 import {searchKey} from '@farestub/core/text';
@@ -15,6 +16,7 @@ import {
   Section,
   Sheet,
 } from '../../Components';
+import {SPACE} from '../../constant';
 import {useAction, useAppSelector, useServices} from '../../hooks';
 import {selectSettings} from '../../redux/catalogSlice';
 import {ItemButtons} from './ItemButtons';
@@ -33,26 +35,23 @@ export const ExpenseTypes = (): ReactNode => {
   return (
     <Screen
       title={t('expenseTypes.title')}
-      scroll={types.length === 0}
+      scroll={false}
       footer={
-        <>
-          <Button
-            label={t('expenseTypes.add')}
-            icon="plus"
-            onPress={() => setOpen({id: editing.newId(), name: ''})}
-          />
-          {open && <TypeSheet type={open} onClose={() => setOpen(null)} />}
-        </>
+        <Button
+          label={t('expenseTypes.add')}
+          icon="plus"
+          onPress={() => setOpen({id: editing.newId(), name: ''})}
+        />
       }>
       {types.length === 0 ? (
-        <>
+        <ScrollView contentContainerStyle={styles.empty}>
           <EmptyState
             icon="receipt-text-outline"
             title={t('expenseTypes.none')}
             message={t('expenseTypes.noneAdvice')}
           />
           {suggestions}
-        </>
+        </ScrollView>
       ) : (
         <SearchList
           items={types}
@@ -69,6 +68,7 @@ export const ExpenseTypes = (): ReactNode => {
           )}
         </SearchList>
       )}
+      {open && <TypeSheet type={open} onClose={() => setOpen(null)} />}
     </Screen>
   );
 };
@@ -134,3 +134,7 @@ const TypeSheet = ({type, onClose}: SheetProps): ReactNode => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1, paddingBottom: SPACE.gutter},
+});

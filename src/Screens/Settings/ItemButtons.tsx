@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Named} from '@farestub/core/model';
 import {Button, Row} from '../../Components';
-import type {ItemForm, Named} from './useItemForm';
+import type {ItemForm} from './useItemForm';
 
 export const ItemButtons = <Item extends Named>({
   form,

@@ -26,8 +26,8 @@ export const SettingsTab = (): ReactNode => {
         <Screen title={t('tabs.Settings')}>
           <Prompt
             icon="lock-outline"
-            title={t('pin.enter')}
-            message={t('settings.locked')}
+            title={t('settings.locked')}
+            message={t('settings.lockedAdvice')}
           />
           {/* Its boxes take the keyboard, so they wait until they can be seen. */}
           {inView && !resetting && !newKey && <PinEntry onAccepted={unlock} />}

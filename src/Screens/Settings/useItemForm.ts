@@ -1,12 +1,10 @@
 import type {DefaultValues} from 'react-hook-form';
 import type {z} from 'zod';
-import {because} from '@farestub/core/refusal';
-import {searchKey} from '@farestub/core/text';
+import {withItem, withUniqueName} from '@farestub/core/model';
+import type {Named} from '@farestub/core/model';
 import {useAppForm} from '../../hooks';
 import type {Action, AppForm} from '../../hooks';
 import {useDeletion} from './useDeletion';
-
-export type Named = {id: string; name: string};
 
 interface Options<Item extends Named> {
   schema: z.ZodType<Item, Item>;
@@ -34,19 +32,9 @@ export const useItemForm = <Item extends Named>({
   const others = items.filter(({id}) => id !== item.id);
   const isNew = others.length === items.length;
   const form = useAppForm({
-    schema: schema.refine(
-      ({name}) =>
-        name === item.name ||
-        others.every(other => searchKey(other.name) !== searchKey(name)),
-      because('nameTaken', 'This name is already in the list', ['name']),
-    ),
+    schema: withUniqueName(schema, item, items),
     defaultValues: item as DefaultValues<Item>,
-    onSubmit: saved =>
-      save(
-        isNew
-          ? [...items, saved]
-          : items.map(each => (each.id === item.id ? saved : each)),
-      ),
+    onSubmit: saved => save(withItem(items, saved)),
   });
   const deletion = useDeletion(item.name, consequence, () => save(others));
   return {form, deletion: isNew ? null : deletion};

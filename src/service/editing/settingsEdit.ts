@@ -6,7 +6,7 @@ import {audit, isSame} from './edit';
 import type {Edit, Subject} from './edit';
 import {assertExpenseTypesUnused} from './inUse';
 
-const SUBJECTS: Record<keyof Settings, Subject> = {
+export const SUBJECTS: Record<keyof Settings, Subject> = {
   currency: 'currency',
   roundingStep: 'rules',
   rules: 'rules',

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Ride} from '@farestub/core/stages';
-import {Icon, Text, Touchable} from '../../../Components';
+import {Icon, IconDisc, Text, Touchable} from '../../../Components';
 import {SIZE, SPACE} from '../../../constant';
 import {themedStyles} from '../../../hooks';
 
@@ -51,19 +51,9 @@ export const Cell = memo(
           fare,
         })}
         onPress={() => onSelect({fromOrder, toOrder})}
-        style={[
-          styles.box,
-          styles.cell,
-          fare === null && styles.missing,
-          selected && styles.selected,
-          place,
-        ]}>
+        style={[styles.box, styles.cell, selected && styles.selected, place]}>
         {fare === null ? (
-          <Icon
-            name="help"
-            size={14}
-            color={selected ? 'primary' : 'warning'}
-          />
+          <IconDisc name="help" tone="warning" size={26} />
         ) : (
           <>
             {mirrored && (
@@ -138,7 +128,6 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 2,
   },
   diagonal: {backgroundColor: colors.quiet},
-  missing: {backgroundColor: colors.warningTint},
   selected: {
     backgroundColor: colors.primaryTint,
     borderColor: colors.primary,

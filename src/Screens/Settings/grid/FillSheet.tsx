@@ -1,7 +1,13 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {pairCount} from '@farestub/core/fareGrid';
+import {
+  SCOPES,
+  endToEndFare,
+  fillSchema,
+  filled,
+  pairCount,
+} from '@farestub/core/fareGrid';
 import type {FareMatrix, Stop} from '@farestub/core/model';
 import {wholeUnit} from '@farestub/core/money';
 import {
@@ -16,7 +22,6 @@ import {
 } from '../../../Components';
 import {useAppForm, useAppSelector, useFormat} from '../../../hooks';
 import {selectSettings} from '../../../redux/catalogSlice';
-import {SCOPES, endToEndFare, fillSchema, filled} from './fillForm';
 import type {Chart} from './useChart';
 
 interface Props {

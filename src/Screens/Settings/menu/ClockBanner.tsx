@@ -19,10 +19,10 @@ export const ClockBanner = (): ReactNode => {
 
   const accept = useAction(async () => {
     const sure = await confirm({
-      title: t('settings.clock.ask', {
+      title: t('settings.clock.ask'),
+      message: t('settings.clock.advice', {
         now: dateTime(toInstant(ports.clock.nowMs())),
       }),
-      message: t('settings.clock.advice'),
       confirmLabel: t('settings.clock.accept'),
       icon: 'clock-check-outline',
     });

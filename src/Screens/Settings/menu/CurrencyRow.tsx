@@ -42,7 +42,6 @@ export const CurrencyRow = (): ReactNode => {
         }));
       if (sure) {
         await editing.saveSettings({currency});
-        setOpen(false);
       }
     },
     message =>

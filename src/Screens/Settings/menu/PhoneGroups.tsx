@@ -25,6 +25,13 @@ export const PhoneGroups = (): ReactNode => {
           onPress={() => navigate('TicketTemplate')}
         />
       </SettingsGroup>
+      <SettingsGroup title={t('settings.sections.records')}>
+        <SettingsRow
+          icon="history"
+          label={t('audit.title')}
+          onPress={() => navigate('AuditTrail')}
+        />
+      </SettingsGroup>
       <SettingsGroup title={t('settings.sections.phone')}>
         <SettingsRow
           icon="cellphone-link"

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dayField, passSchema} from '@farestub/core/model';
 import type {Pass} from '@farestub/core/model';
-import {shiftDay} from '@farestub/core/time';
+import {lastDayOf} from '@farestub/core/passes';
 import {
   Button,
   Chip,
@@ -21,12 +21,6 @@ import {useDeletion} from '../useDeletion';
 import {PassRoutes} from './PassRoutes';
 
 const TERMS_IN_MONTHS = [1, 3, 12];
-
-/** A month from 8 January ends on 7 February, and one from the 31st on the 28th. */
-const lastDayOf = (first: string, months: number): string => {
-  const next = shiftDay(first, months, 'month');
-  return next.slice(-2) === first.slice(-2) ? shiftDay(next, -1) : next;
-};
 
 const blankPass = (id: string, today: string): Pass => ({
   id,

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Pass} from '@farestub/core/model';
+import {standingOf} from '@farestub/core/passes';
 import {codeKey, sortNaturally} from '@farestub/core/text';
 import {
   Badge,
@@ -73,10 +74,10 @@ export const Passes = ({navigation}: ScreenProps<'Passes'>): ReactNode => {
 const PassRow = ({pass, onPress}: {pass: Pass; onPress(): void}): ReactNode => {
   const {t} = useTranslation();
   const {day} = useFormat();
-  const today = useServices().ledger.latestDay();
-  const expired = today > pass.validTo;
+  const standing = standingOf(pass, useServices().ledger.latestDay());
+  const expired = standing === 'expired';
   const term =
-    today < pass.validFrom
+    standing === 'notYetValid'
       ? t('passes.starts', {day: day(pass.validFrom)})
       : t('passes.ends', {day: day(pass.validTo)});
   return (

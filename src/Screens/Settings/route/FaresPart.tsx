@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {stageFormulaSchema} from '@farestub/core/fareGrid';
 import {fareByStages} from '@farestub/core/fares';
 import {
   Card,
@@ -12,7 +13,6 @@ import {
 } from '../../../Components';
 import {useAppSelector, useFormat} from '../../../hooks';
 import {selectSettings} from '../../../redux/catalogSlice';
-import {stageFormulaSchema} from '../grid/fillForm';
 import {MatrixSummary} from './MatrixSummary';
 import type {RouteDraft} from './useRouteDraft';
 

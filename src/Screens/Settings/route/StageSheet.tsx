@@ -11,6 +11,7 @@ import {
   Row,
   Sheet,
 } from '../../../Components';
+import {SPACE} from '../../../constant';
 import {useAppForm, useConfirm} from '../../../hooks';
 import {MyPosition} from './MyPosition';
 import type {PlannedStage, StagePlan} from './stagePlan';
@@ -136,6 +137,6 @@ export const StageSheet = ({
 };
 
 const styles = StyleSheet.create({
-  actions: {gap: 4},
+  actions: {gap: SPACE.tight},
   bare: {backgroundColor: 'transparent'},
 });
