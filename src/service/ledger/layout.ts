@@ -74,10 +74,18 @@ export interface QueueEntry {
   reason?: string;
 }
 
+export interface RestoreMarker {
+  id: string;
+  fileName: string;
+}
+
 export const keys = {
   head: 'ledger' as Key<Head>,
   /** Keys that a kill may have kept out of the journal. */
   unjournaled: 'unjournaled' as Key<[string, JournalPage][]>,
+  restoreStarted: 'restoreStarted' as Key<RestoreMarker>,
+  /** The marker's id. Not journaled, so a power loss that drops restored records drops it too. */
+  restoreCompleted: 'restoreCompleted' as Key<string>,
   record: <Kind extends RecordKind>(
     kind: Kind,
     id: string,

@@ -9,13 +9,16 @@ import type {Outbox} from './outbox';
 import {createReader} from './reader';
 import type {LedgerReader} from './reader';
 import {recordAudit} from './records';
+import {repairIncompleteRestore} from './restoreRecovery';
 import type {Transaction} from './transaction';
 import {loadOpenTrip, openTripAfter, viewOf} from './view';
 import type {LedgerView} from './view';
 import {Writer} from './writer';
 
 export interface Ledger
-  extends LedgerReader, Pick<Writer, 'transact' | 'durable'> {
+  extends
+    LedgerReader,
+    Pick<Writer, 'transact' | 'transactWithoutJournal' | 'durable'> {
   head(): Head;
   view(): LedgerView;
   /** The phone's local day. */
@@ -76,8 +79,12 @@ export const openLedger = async (
       return result;
     });
 
+  const reader = createReader(storage, () => writer.head);
   // On a full disk the app still opens, so that its records can be read.
   await transact(async tx => {
+    if (recovery) {
+      await repairIncompleteRestore(tx, reader, recovery);
+    }
     await watchClock(tx);
     if (recovery) {
       await recordAudit(tx, 'powerCut', {
@@ -90,8 +97,9 @@ export const openLedger = async (
   const dayAt = (epochMs: number): string =>
     localDay(epochMs, clock.utcOffsetMinutes(epochMs));
   return {
-    ...createReader(storage, () => writer.head),
+    ...reader,
     transact,
+    transactWithoutJournal: work => writer.transactWithoutJournal(work),
     durable: () => writer.durable(),
     head: () => writer.head,
     view: () => view,

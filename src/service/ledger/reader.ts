@@ -13,13 +13,15 @@ import type {Key} from '../storage/keyValue';
 import {keys} from './layout';
 import type {Head, TripBook} from './layout';
 import type {RegisteredKind} from './records';
-import {numbersIn} from './serialRanges';
+import {numbersIn, splitIntoPages} from './serialRanges';
 
 export interface TripDetail {
   trip: Trip;
   stages: Stop[];
   book: TripBook;
 }
+
+type PageVisitor<Item> = (page: Item[]) => void | Promise<void>;
 
 /** Reads that wait for no transaction and hold up none. */
 export interface LedgerReader {
@@ -39,6 +41,14 @@ export interface LedgerReader {
   trip(tripId: string): Promise<TripDetail>;
   /** By serial, voided ones included. */
   ticketsOf(book: TripBook): Promise<Ticket[]>;
+  /** Calls `visit` with each page of the trip's tickets, in serial order. */
+  visitTickets(book: TripBook, visit: PageVisitor<Ticket>): Promise<void>;
+  /** Calls `visit` with each page of the first `count` records of `kind`, oldest first. */
+  visitRegistered<Kind extends RegisteredKind>(
+    kind: Kind,
+    visit: PageVisitor<RecordOf[Kind]>,
+    count?: number,
+  ): Promise<void>;
 }
 
 export const createReader = (
@@ -56,6 +66,23 @@ export const createReader = (
     read,
     readAll,
     records,
+    async visitTickets({deviceId, figures: {serials}}, visit) {
+      if (!serials) {
+        return;
+      }
+      for (const page of splitIntoPages([serials.first, serials.last])) {
+        const ids = numbersIn(page).map(serial => ticketId(deviceId, serial));
+        await visit(await records('tickets', ids));
+      }
+    },
+    async visitRegistered(kind, visit, count = head().registered[kind] ?? 0) {
+      for (const page of splitIntoPages([0, count - 1])) {
+        const registerKeys = numbersIn(page).map(index =>
+          keys.register(kind, index),
+        );
+        await visit(await records(kind, await readAll(registerKeys)));
+      }
+    },
     async newest(kind, limit, skip = 0) {
       const last = (head().registered[kind] ?? 0) - 1 - skip;
       const positions = numbersIn([

@@ -8,7 +8,7 @@ import type {
 import {Refusal} from '@farestub/core/refusal';
 import {summarizeTrip} from '@farestub/core/reports';
 import {keys} from './layout';
-import type {DayBook, TripBook} from './layout';
+import type {DayBook, QueueEntry, TripBook} from './layout';
 import {enqueue} from './queues';
 import type {Transaction} from './transaction';
 
@@ -62,6 +62,22 @@ export const countUnsynced = async (
   }
 };
 
+export const queueRecord = async (
+  tx: Transaction,
+  operatorId: string | null,
+  entry: QueueEntry,
+): Promise<void> => {
+  const key = keys.record(entry.kind, entry.id);
+  if (operatorId === null || tx.isWaiting(key)) {
+    return;
+  }
+  tx.queued.add(key);
+  enqueue(tx, `outbox:${operatorId}`, entry);
+  if (entry.tripId !== null) {
+    await countUnsynced(tx, entry.tripId, 1);
+  }
+};
+
 /**
  * Writes a record and queues it for its operator: the trip's, or else the one
  * that the phone is linked to now.
@@ -79,14 +95,7 @@ export const saveRecord = async <Kind extends RecordKind>(
   }
   const {operatorId} =
     tripId === null ? tx.head.device : await tx.require(keys.book(tripId));
-  if (operatorId === null || tx.isWaiting(key)) {
-    return;
-  }
-  tx.queued.add(key);
-  enqueue(tx, `outbox:${operatorId}`, {kind, id: record.id, tripId});
-  if (tripId !== null) {
-    await countUnsynced(tx, tripId, 1);
-  }
+  await queueRecord(tx, operatorId, {kind, id: record.id, tripId});
 };
 
 export const revise = <Revised extends {rev: number}>(

@@ -1,3 +1,5 @@
+import {KEYS_PER_CALL} from '../storage/keyValue';
+
 /** Serials from the first to the last, both included. A dead printer's whole day is one. */
 export type SerialRange = [first: number, last: number];
 
@@ -6,6 +8,15 @@ export const numbersIn = ([first, last]: SerialRange): number[] =>
     {length: Math.max(0, last - first + 1)},
     (_, index) => first + index,
   );
+
+/** Splits a range into subranges of at most `KEYS_PER_CALL` numbers. */
+export const splitIntoPages = ([first, last]: SerialRange): SerialRange[] => {
+  const pages: SerialRange[] = [];
+  for (let start = first; start <= last; start += KEYS_PER_CALL) {
+    pages.push([start, Math.min(last, start + KEYS_PER_CALL - 1)]);
+  }
+  return pages;
+};
 
 export const countSerials = (ranges: readonly SerialRange[]): number =>
   ranges.reduce((count, [first, last]) => count + last - first + 1, 0);

@@ -145,9 +145,12 @@ export const voidTicket = async (
   if (ticket.payment === 'pass' || ticket.payment === 'prebooked') {
     tx.put(keys.claim(ticket), null);
   }
-  tx.updateHead({
-    reprintQueue: removeRange(tx.head.reprintQueue, [serial, serial]),
-  });
+  // A ticket restored from another device can share a serial with a local one.
+  if (id === ticketId(tx.head.device.id, serial)) {
+    tx.updateHead({
+      reprintQueue: removeRange(tx.head.reprintQueue, [serial, serial]),
+    });
+  }
   const voided = await reviseTicket(tx, ticket, {
     voided: true,
     voidReason: reason,

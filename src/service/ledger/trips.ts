@@ -140,6 +140,9 @@ export const endTrip = async (tx: Transaction): Promise<Trip> => {
 export const pingId = (tripId: string, index: number): string =>
   tripId.slice(0, -6) + index.toString(16).padStart(6, '0');
 
+export const parsePingIndex = (id: string): number =>
+  parseInt(id.slice(-6), 16);
+
 export const recordPing = async (
   tx: Transaction,
   {lat, lng}: Fix,

@@ -42,7 +42,7 @@ export class Writer {
     const {storage} = ports;
     let [head] = await readMany(storage, [keys.head]);
     assertFormat(head, LEDGER_FORMAT);
-    const journal = new Journal(ports.secrets);
+    const journal = new Journal(ports.secrets, ports.clock);
     const recovery = await journal.open(head?.seq ?? 0);
     if (recovery) {
       await writeAtomically(storage, recovery.writes);
@@ -57,7 +57,39 @@ export class Writer {
   async transact<Result>(
     work: (tx: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
-    const result = await this.turns.runExclusive(async () => {
+    const result = await this.runTransaction(work, tx => this.commit(tx));
+    // The commit stands without its copy. Paper and sync wait for `durable`.
+    await this.durable().catch(() => undefined);
+    return result;
+  }
+
+  /**
+   * Commits without incrementing `seq` or writing the journal, so a restore evicts no
+   * sale from it. A power loss can drop the commit: the caller must be able to repeat it.
+   */
+  transactWithoutJournal<Result>(
+    work: (tx: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.runTransaction(work, async tx => {
+      tx.put(keys.head, tx.head);
+      await writeAtomically(
+        this.ports.storage,
+        [...tx.writes].map(([key, {value}]) => [key, JSON.stringify(value)]),
+      );
+      this.updateMemoryState(tx);
+    });
+  }
+
+  /** Resolves once a power cut can undo no commit made so far. */
+  durable(): Promise<void> {
+    return this.journal.flush();
+  }
+
+  private runTransaction<Result>(
+    work: (tx: Transaction) => Result | Promise<Result>,
+    commit: (tx: Transaction) => Promise<void>,
+  ): Promise<Result> {
+    return this.turns.runExclusive(async () => {
       const tx = new Transaction({
         head: this.head,
         nowMs: this.ports.clock.nowMs(),
@@ -67,18 +99,10 @@ export class Writer {
       });
       const outcome = await work(tx);
       if (tx.hasChanges()) {
-        await this.commit(tx);
+        await commit(tx);
       }
       return outcome;
     });
-    // The commit stands without its copy. Paper and sync wait for `durable`.
-    await this.durable().catch(() => undefined);
-    return result;
-  }
-
-  /** Resolves once a power cut can undo no commit made so far. */
-  durable(): Promise<void> {
-    return this.journal.flush();
   }
 
   private async commit(tx: Transaction): Promise<void> {
@@ -100,12 +124,16 @@ export class Writer {
       ...writes.map(({key, json}): [string, string] => [key, json]),
       [keys.unjournaled, JSON.stringify([...unjournaled])],
     ]);
-    this.head = tx.head;
     this.journal.record(tx.head.seq, journaled);
+    this.updateMemoryState(tx);
+    this.onCommit(tx);
+  }
+
+  private updateMemoryState(tx: Transaction): void {
+    this.head = tx.head;
     tx.writes.forEach(({value}, key) => this.remember(key, value));
     tx.garbage.forEach(key => this.cache.delete(key));
     tx.queued.forEach(key => this.waiting.add(key));
-    this.onCommit(tx);
     void sweep(this.ports.storage, tx.garbage);
   }
 

@@ -4,11 +4,14 @@ import type {StoragePort} from '../ports';
 /** A storage key that knows the type of its JSON value. */
 export type Key<Value> = string & {readonly valueType?: Value};
 
-const KEYS_PER_CALL = 500;
+export const KEYS_PER_CALL = 500;
 
-const chunks = <Item>(items: readonly Item[]): Item[][] =>
-  Array.from({length: Math.ceil(items.length / KEYS_PER_CALL)}, (_, index) =>
-    items.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
+export const splitIntoChunks = <Item>(
+  items: readonly Item[],
+  size = KEYS_PER_CALL,
+): Item[][] =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );
 
 /** `null` for a missing key. A failed or garbled read throws, so it can't pass for one. */
@@ -18,7 +21,7 @@ export const readMany = async <Value>(
 ): Promise<(Value | null)[]> => {
   try {
     const values: (Value | null)[] = [];
-    for (const chunk of chunks(keys)) {
+    for (const chunk of splitIntoChunks(keys)) {
       const found = await storage.getMany(chunk);
       values.push(
         ...chunk.map(key => JSON.parse(found[key] ?? 'null') as Value | null),
@@ -57,7 +60,7 @@ export const writeInParts = async (
   storage: StoragePort,
   entries: readonly [string, unknown][],
 ): Promise<void> => {
-  for (const chunk of chunks(entries)) {
+  for (const chunk of splitIntoChunks(entries)) {
     await writeAtomically(
       storage,
       chunk.map(([key, value]) => [key, JSON.stringify(value)]),
@@ -70,7 +73,7 @@ export const sweep = async (
   storage: StoragePort,
   keys: readonly string[],
 ): Promise<void> => {
-  for (const chunk of chunks(keys)) {
+  for (const chunk of splitIntoChunks(keys)) {
     await storage.removeMany(chunk).catch(() => undefined);
   }
 };
