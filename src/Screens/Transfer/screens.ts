@@ -1,6 +1,16 @@
-// SKELETON: its owner replaces this file.
 import type {ScreenMap} from '../../Navigations/types';
+import {Backup} from './backup/Backup';
+import {ExportSales} from './ExportSales';
+import {ImportRoutes} from './import/ImportRoutes';
 
-export type TransferParams = Record<never, never>;
+export type TransferParams = {
+  ImportRoutes: undefined;
+  ExportSales: undefined;
+  Backup: undefined;
+};
 
-export const transferScreens: ScreenMap<TransferParams> = {};
+export const transferScreens: ScreenMap<TransferParams> = {
+  ImportRoutes,
+  ExportSales,
+  Backup,
+};
