@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {DataTable} from '../../components';
 import type {Column} from '../../components';
 
-const placeOf = ({source, row}: Problem): string =>
+const formatLocation = ({source, row}: Problem): string =>
   row === null
     ? (source ?? '–')
     : source
@@ -29,7 +29,7 @@ const COLUMNS: Column<Problem>[] = [
     width: '22%',
     cell: problem => (
       <Text {...WRAPPING} fw={600}>
-        {placeOf(problem)}
+        {formatLocation(problem)}
       </Text>
     ),
   },
@@ -38,6 +38,13 @@ const COLUMNS: Column<Problem>[] = [
     cell: ({message}) => <Text {...WRAPPING}>{message}</Text>,
   },
 ];
+
+const COLUMNS_WITHOUT_LOCATION = COLUMNS.filter(
+  ({header}) => header !== 'Where',
+);
+
+const hasLocation = ({source, row}: Problem): boolean =>
+  source !== null || row !== null;
 
 export const ProblemList = ({
   problems,
@@ -48,7 +55,7 @@ export const ProblemList = ({
 }): ReactNode => (
   <DataTable
     label="Problems"
-    columns={COLUMNS}
+    columns={problems.some(hasLocation) ? COLUMNS : COLUMNS_WITHOUT_LOCATION}
     rows={problems}
     rowKey={problem => problems.indexOf(problem)}
     maxHeight={maxHeight}

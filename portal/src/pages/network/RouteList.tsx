@@ -65,6 +65,7 @@ export const RouteList = (): ReactNode => {
     },
     {
       header: 'Group',
+      wideOnly: true,
       cell: route => groups.find(({id}) => id === route.groupId)?.name ?? '–',
     },
     {

@@ -2,11 +2,10 @@ import type {RouteDetails} from '@farestub/core/model';
 import {Badge, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useFormat} from '../../hooks';
+import classes from './RouteParts.module.css';
 
 export const RouteCode = ({code}: {code: string}): ReactNode => (
-  <Badge radius="sm" miw="2.5rem" maw="9rem" title={code} display="inline-grid">
-    {code}
-  </Badge>
+  <span className={classes.code}>{code}</span>
 );
 
 interface Props {

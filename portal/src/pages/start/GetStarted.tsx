@@ -1,4 +1,6 @@
 import {getAccount} from '@farestub/core/api/account';
+import {listRoutes} from '@farestub/core/api/network';
+import {MAX_PAGE_SIZE} from '@farestub/core/api/paging';
 import {
   Alert,
   Badge,
@@ -75,6 +77,10 @@ export const GetStarted = (): ReactNode => {
   useRead(getAccount, {}, {everyMs: REFRESH_MS});
   const account = useAccount();
   const {routes, staff, devices} = account.counts;
+  const {data: routePage} = useRead(listRoutes, {
+    query: {page: 1, pageSize: MAX_PAGE_SIZE},
+  });
+  const hasUnpricedRoute = routePage?.items.some(route => !route.hasFares);
   const steps: Step[] = [
     {
       title: 'Add your routes and fares',
@@ -90,7 +96,7 @@ export const GetStarted = (): ReactNode => {
             variant={routes ? 'default' : 'filled'}>
             Import routes
           </Button>
-          <Button component={Link} to="/routes" variant="subtle">
+          <Button component={Link} to="/routes/new" variant="subtle">
             Enter one by hand
           </Button>
         </Group>
@@ -137,7 +143,13 @@ export const GetStarted = (): ReactNode => {
             {done} of {steps.length} done
           </Text>
         </Group>
-        {isSetUp(account) && (
+        {hasUnpricedRoute && (
+          <Alert color="yellow" title="Some routes have no fares" role="status">
+            A route sells no ticket until it has fares. Look for No fares under
+            Routes.
+          </Alert>
+        )}
+        {isSetUp(account) && routePage && !hasUnpricedRoute && (
           <Alert color="green" title="Ready to sell" role="status">
             Start a trip on the phone, and the bus shows under Live fleet.
           </Alert>

@@ -44,7 +44,7 @@ export const ChooseSource = ({
           icon={IconFileImport}
           tone="brand"
           title="Drop a file here"
-          hint={`A GTFS zip or an XLSX workbook of up to ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB, or a CSV file of up to ${IMPORT_LIMITS.textBytes / MEGABYTE} MB.`}
+          hint={`A GTFS zip or an XLSX workbook of up to ${IMPORT_LIMITS.fileBytes / MEGABYTE}\u00A0MB, or a CSV file of up to ${IMPORT_LIMITS.textBytes / MEGABYTE}\u00A0MB.`}
           action={
             <Button onClick={() => openPicker.current?.()}>
               Choose a file
@@ -55,7 +55,7 @@ export const ChooseSource = ({
       <Panel title="Or paste from a spreadsheet">
         <CellsInput
           rows={6}
-          placeholder="A stop list or a fare chart, with its headings"
+          placeholder={'From\tTo\tFare\nPlaza\tMarket\t13\nPlaza\tPier\t17'}
           value={cells}
           onChange={setCells}
         />

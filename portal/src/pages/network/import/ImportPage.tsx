@@ -1,4 +1,3 @@
-import type {ImportCounts} from '@farestub/core/api/network';
 import {isBlocked} from '@farestub/core/import';
 import {Alert, Button, Group, Progress, Stack, Text} from '@mantine/core';
 import {IconCheck} from '@tabler/icons-react';
@@ -11,7 +10,7 @@ import {ChooseSource} from './ChooseSource';
 import {Layouts} from './Layouts';
 import {PreviewParts} from './PreviewParts';
 import {useImport} from './useImport';
-import type {Import} from './useImport';
+import type {AppliedCounts, Import} from './useImport';
 
 const Reading = ({reading, cancel}: Import): ReactNode =>
   reading && (
@@ -71,7 +70,7 @@ const Done = ({
   counts,
   onAgain,
 }: {
-  counts: ImportCounts;
+  counts: AppliedCounts;
   onAgain: () => void;
 }): ReactNode => {
   const {count, number} = useFormat();
@@ -96,6 +95,15 @@ const Done = ({
           }
         />
       </div>
+      {counts.unpriced > 0 && (
+        <Alert
+          color="yellow"
+          title={`${count(counts.unpriced, 'route has', 'routes have')} no fares yet`}>
+          A route sells no ticket until it has fares. Open it under Routes, or
+          import the same file again and choose Set fares to price them all at
+          once.
+        </Alert>
+      )}
     </Panel>
   );
 };

@@ -2,6 +2,7 @@ import {getSettings, importRoutes} from '@farestub/core/api/network';
 import type {ImportCounts} from '@farestub/core/api/network';
 import {getConfig} from '@farestub/core/api/phone';
 import type {Fill} from '@farestub/core/fareGrid';
+import {hasFares} from '@farestub/core/model';
 import type {PackedRoute} from '@farestub/core/model';
 import type {ComboboxItem} from '@mantine/core';
 import {useEffect, useRef, useState} from 'react';
@@ -25,11 +26,16 @@ export interface Previewed {
   basedOn: number;
 }
 
+export interface AppliedCounts extends ImportCounts {
+  /** Routes of the source that still have no fares. */
+  unpriced: number;
+}
+
 interface State {
   reading?: {name: string; percent: number};
   previewed?: Previewed;
   isApplying?: boolean;
-  counts?: ImportCounts;
+  counts?: AppliedCounts;
   problem?: string;
 }
 
@@ -93,11 +99,13 @@ export const useImport = (): Import => {
       .map(({route}) => route);
     update({isApplying: true, problem: undefined});
     try {
-      setState({
-        counts: await write({
-          body: {dryRun: false, basedOn, groups: preview.newGroups, routes},
-        }),
+      const counts = await write({
+        body: {dryRun: false, basedOn, groups: preview.newGroups, routes},
       });
+      const unpricedChanges = preview.changes.filter(
+        ({route}) => !hasFares(route),
+      );
+      setState({counts: {...counts, unpriced: unpricedChanges.length}});
     } catch (thrown) {
       const {code, message} = failureOf(thrown);
       update({isApplying: false, problem: message});

@@ -1,6 +1,12 @@
 import {getRoute, saveRoute} from '@farestub/core/api/network';
 import type {Settings} from '@farestub/core/model';
-import {Grid, NativeSelect, SimpleGrid, TextInput} from '@mantine/core';
+import {
+  Grid,
+  NativeSelect,
+  SimpleGrid,
+  TextInput,
+  Textarea,
+} from '@mantine/core';
 import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useNavigate} from 'react-router';
@@ -69,10 +75,21 @@ export const RouteEditor = ({saved, settings}: Props): ReactNode => {
                 autoComplete="off"
                 {...form.getInputProps('code')}
               />
-              <TextInput
+              <Textarea
                 label="Name"
                 autoComplete="off"
+                // Long names wrap, but the value is a single line.
+                autosize
+                onKeyDown={event =>
+                  event.key === 'Enter' && event.preventDefault()
+                }
                 {...form.getInputProps('name')}
+                onChange={event =>
+                  form.setFieldValue(
+                    'name',
+                    event.currentTarget.value.replaceAll('\n', ' '),
+                  )
+                }
               />
               <NativeSelect
                 label="Group"

@@ -16,6 +16,7 @@ import {flushSync} from 'react-dom';
 import {IconButton, Panel} from '../../../components';
 import {useFormat} from '../../../hooks';
 import {NextStage} from './NextStage';
+import {Skippable} from './Skippable';
 import {StageForm} from './StageForm';
 import {StageLine} from './StageLine';
 import {insertStage, placeStage, removeStage} from './chart';
@@ -120,7 +121,9 @@ export const StagesPanel = ({
       }>
       <div ref={list}>
         {total > 0 ? (
-          <StageLine stages={chart.stages} actions={actions} />
+          <Skippable label="Skip the stages">
+            <StageLine stages={chart.stages} actions={actions} />
+          </Skippable>
         ) : (
           <Text size="sm" c="dimmed" px="lg">
             Type each stop and press Enter, or paste them all at once. The
@@ -134,7 +137,7 @@ export const StagesPanel = ({
         onPasteList={onPasteList}
         onAdd={name => {
           flushSync(() => change(insertStage(chart, total + 1, newStop(name))));
-          const scroller = list.current?.firstElementChild;
+          const scroller = list.current?.querySelector('[role=group]');
           scroller?.scrollTo({top: scroller.scrollHeight});
         }}
       />

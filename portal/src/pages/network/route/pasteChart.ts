@@ -8,6 +8,18 @@ import {blankRoute} from './routeValues';
 
 export type PasteSettings = Pick<Settings, 'currency' | 'defaultRadiusM'>;
 
+/** Placeholder for the route code in import messages: an unsaved route has no code. */
+const ROUTE_PLACEHOLDER = 'this route';
+
+/** The importer quotes route codes, but the placeholder must read as plain words. */
+const unquotePlaceholder = (message: string): string => {
+  const quoted = `"${ROUTE_PLACEHOLDER}"`;
+  return message.replace(
+    quoted,
+    message.startsWith(quoted) ? 'The chart' : ROUTE_PLACEHOLDER,
+  );
+};
+
 export interface PastedTable {
   /** `null` when an error stands. */
   chart: Chart | null;
@@ -23,13 +35,13 @@ export const pasteTable = (
 ): PastedTable => {
   const draft = {
     ...blankRoute('draft'),
-    code: 'this route',
+    code: ROUTE_PLACEHOLDER,
     stages,
     fares: fares.pack(),
     fareMode: 'matrix' as const,
   };
   const {route, hasFares, problems} = importIntoRoute(draft, text, {
-    name: 'The cells',
+    name: ROUTE_PLACEHOLDER,
     currency,
     now: draft.updatedAt,
     radiusM: defaultRadiusM,
@@ -37,7 +49,11 @@ export const pasteTable = (
   return {
     chart: route && {stages: route.stages, fares: unpackRoute(route).fares},
     hasFares,
-    problems: problems.map(problem => ({...problem, source: null})),
+    problems: problems.map(problem => ({
+      ...problem,
+      source: null,
+      message: unquotePlaceholder(problem.message),
+    })),
   };
 };
 

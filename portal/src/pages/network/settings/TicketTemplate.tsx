@@ -1,12 +1,17 @@
 import {LIMITS, printTemplateSchema} from '@farestub/core/model';
 import {COMMAND_SETS} from '@farestub/core/printing';
-import {SimpleGrid, Stack, TextInput, Textarea} from '@mantine/core';
+import {SimpleGrid, Skeleton, Stack, TextInput, Textarea} from '@mantine/core';
+import {Suspense, lazy} from 'react';
 import type {ReactNode} from 'react';
 import {Panel} from '../../../components';
 import {EditorForm} from '../editor/EditorForm';
-import {SlipPreview} from './SlipPreview';
 import {useSettingsEditor} from './useSettingsEditor';
 import type {PartProps} from './useSettingsEditor';
+
+// Lazy-loaded because it imports a 500 kB transliteration table.
+const SlipPreview = lazy(async () => ({
+  default: (await import('./SlipPreview')).SlipPreview,
+}));
 
 export const TicketTemplate = ({saved}: PartProps): ReactNode => {
   const editor = useSettingsEditor({
@@ -47,7 +52,9 @@ export const TicketTemplate = ({saved}: PartProps): ReactNode => {
             />
           </Stack>
         </Panel>
-        <SlipPreview template={values} />
+        <Suspense fallback={<Skeleton radius="lg" mih="24rem" aria-busy />}>
+          <SlipPreview template={values} />
+        </Suspense>
       </SimpleGrid>
     </EditorForm>
   );
