@@ -1,9 +1,8 @@
-import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../Components';
 import type {ColorName} from '../../constant';
-import {useServices} from '../../hooks';
+import {useSecondsLeft} from '../../hooks/useSecondsLeft';
 
 interface Props {
   /** By the monotonic clock. */
@@ -13,15 +12,7 @@ interface Props {
 
 export const Countdown = ({deadlineMs, color}: Props): ReactNode => {
   const {t} = useTranslation();
-  const {clock} = useServices().ports;
-  const [nowMs, setNowMs] = useState(() => clock.monotonicMs());
-  const leftMs = Math.max(0, deadlineMs - nowMs);
-  const seconds = Math.ceil(leftMs / 1000);
-
-  useEffect(
-    () => clock.after((leftMs % 1000) + 1, () => setNowMs(clock.monotonicMs())),
-    [clock, leftMs],
-  );
+  const seconds = useSecondsLeft(deadlineMs);
 
   return (
     <Text

@@ -4,14 +4,10 @@ import {useTranslation} from 'react-i18next';
 import type {CashUpReport} from '@farestub/core/reports';
 import {shiftDay} from '@farestub/core/time';
 import {
-  Badge,
-  Banner,
   Button,
   Chip,
   ChipRow,
-  Divider,
   EmptyState,
-  KeyValue,
   Loaded,
   Row,
   Screen,
@@ -22,14 +18,11 @@ import {useAppSelector, useFormat, useServices} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/types';
 import {selectStaff, selectTrip} from '../../redux/ledgerSlice';
 import {useLocalTime} from '../Home/useLocalTime';
-import {CashCountSheet, CashVerdict} from './CashCount';
-import {Figures, findSection} from './parts/Figures';
-import {Hero} from './parts/Hero';
+import {CashCountSheet} from './CashCount';
+import {CashUpFigures} from './CashUpFigures';
 import {PeriodStepper} from './parts/PeriodStepper';
 import {PrintButton} from './parts/PrintButton';
 import {useReport} from './parts/useReport';
-
-const SECTIONS = ['count', 'facts', 'exceptions', 'voids', 'expenses'];
 
 export const CashUp = ({
   route,
@@ -37,6 +30,7 @@ export const CashUp = ({
 }: ScreenProps<'CashUp'>): ReactNode => {
   const {t} = useTranslation();
   const {reports} = useServices();
+  const format = useFormat();
   const {today} = useLocalTime();
   const staff = useAppSelector(selectStaff);
   const trip = useAppSelector(selectTrip);
@@ -51,9 +45,16 @@ export const CashUp = ({
     all.find(({id}) => id === chosenId) ??
     all.find(({figures}) => figures.staffId === staff?.id) ??
     all[0];
-  const mixed = all.some(
-    ({currency}) => currency.code !== report?.currency.code,
-  );
+  // A change of currency, operator or device gives one staffName several reports.
+  const getChipLabel = (cashUp: CashUpReport): string => {
+    const {staffName} = cashUp.figures;
+    const isNameRepeated = all.some(
+      other => other !== cashUp && other.figures.staffName === staffName,
+    );
+    return isNameRepeated
+      ? `${staffName} · ${format.time(cashUp.trips[0].trip.startedAt)}`
+      : staffName;
+  };
   const settled = Boolean(report?.count && !report.outdated);
 
   return (
@@ -88,12 +89,12 @@ export const CashUp = ({
       }>
       {all.length > 1 && (
         <ChipRow label={t('sheet.staff')}>
-          {all.map(({id, figures: {staffName, currency}}) => (
+          {all.map(cashUp => (
             <Chip
-              key={id}
-              label={mixed ? `${staffName} · ${currency.code}` : staffName}
-              selected={id === report?.id}
-              onPress={() => setChosenId(id)}
+              key={cashUp.id}
+              label={getChipLabel(cashUp)}
+              selected={cashUp === report}
+              onPress={() => setChosenId(cashUp.id)}
             />
           ))}
         </ChipRow>
@@ -101,16 +102,7 @@ export const CashUp = ({
       <Loaded loader={loader} skeleton={<Skeleton card={160} rows={3} />}>
         {() =>
           report ? (
-            <>
-              <CashDue report={report} />
-              {SECTIONS.map(id => (
-                <Figures key={id} section={findSection(report.sheet, id)} />
-              ))}
-              <Figures
-                section={findSection(report.sheet, 'trips')}
-                onOpen={tripId => navigation.navigate('TripReport', {tripId})}
-              />
-            </>
+            <CashUpFigures report={report} />
           ) : (
             <EmptyState
               icon="cash-multiple"
@@ -128,37 +120,5 @@ export const CashUp = ({
         <CashCountSheet report={report} onClose={() => setCounting(false)} />
       )}
     </Screen>
-  );
-};
-
-const CashDue = ({report}: {report: CashUpReport}): ReactNode => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {figures, count, outdated} = report;
-  const money = (amount: number): string =>
-    format.money(amount, report.currency);
-  return (
-    <>
-      <Hero
-        label={t('sheet.toHandIn')}
-        value={money(report.toHandIn)}
-        badge={
-          <Badge
-            tone="primary"
-            icon="account-outline"
-            label={figures.staffName}
-          />
-        }>
-        <Divider />
-        <KeyValue
-          label={t('sheet.cashSales')}
-          value={money(figures.cashSales)}
-        />
-        <KeyValue label={t('sheet.expenses')} value={money(figures.expenses)} />
-      </Hero>
-      {outdated && <Banner tone="warning" title={t('sheet.countAgain')} />}
-      {count && !outdated && <CashVerdict count={count} />}
-      {report.tripOpen && <Banner title={t('cashUp.tripOpen')} />}
-    </>
   );
 };

@@ -57,7 +57,12 @@ export const CheckReport = (): ReactNode => {
               label={t('inspection.record')}
               onPress={() => setInspecting(true)}
             />
-            <PrintButton compact kind="check" report={reports.check} />
+            <PrintButton
+              compact
+              kind="check"
+              shortLabel={t('reports.print.short')}
+              report={reports.check}
+            />
           </Row>
         )
       }>

@@ -10,6 +10,7 @@ import {Hero} from './parts/Hero';
 import {SalesBreakdown, SalesSummary} from './parts/Sales';
 import {SalesChart} from './parts/SalesChart';
 import type {Bar} from './parts/SalesChart';
+import {TripRows} from './parts/TripRows';
 
 interface Props {
   report: PeriodReport;
@@ -42,7 +43,6 @@ export const PeriodFigures = memo(({report, onOpenDay}: Props): ReactNode => {
     );
   }
 
-  const openTrip = (tripId: string): void => navigate('TripReport', {tripId});
   const parts = kind === 'day' ? 'trips' : 'days';
   const bars: Bar[] =
     parts === 'trips'
@@ -50,7 +50,7 @@ export const PeriodFigures = memo(({report, onOpenDay}: Props): ReactNode => {
           amount: sales.amount,
           name: () => `${format.time(trip.startedAt)} · ${trip.routeCode}`,
           tick: () => format.time(trip.startedAt),
-          open: () => openTrip(trip.id),
+          open: () => navigate('TripReport', {tripId: trip.id}),
         }))
       : byDay.map(({day, totals: {sales}}) => ({
           amount: sales.amount,
@@ -80,11 +80,12 @@ export const PeriodFigures = memo(({report, onOpenDay}: Props): ReactNode => {
       </Hero>
       <SalesSummary report={report} />
       <BelowFold>
-        <Figures
-          section={findSection(sheet, parts)}
-          onOpen={parts === 'trips' ? openTrip : onOpenDay}
-        />
-        <SalesBreakdown report={report} />
+        {parts === 'trips' ? (
+          <TripRows report={report} />
+        ) : (
+          <Figures section={findSection(sheet, parts)} onOpen={onOpenDay} />
+        )}
+        <SalesBreakdown sortStagesBySales report={report} />
       </BelowFold>
     </>
   );

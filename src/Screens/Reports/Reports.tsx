@@ -75,9 +75,15 @@ export const Reports = (): ReactNode => {
               compact
               variant="secondary"
               kind="check"
+              shortLabel={t('sheet.titles.check')}
               report={reports.check}
             />
-            <PrintButton compact kind="trip" report={() => live} />
+            <PrintButton
+              compact
+              kind="trip"
+              shortLabel={t('sheet.titles.trip')}
+              report={() => live}
+            />
           </Row>
         ) : (
           period?.trips[0] && (

@@ -23,7 +23,11 @@ export const FigureRow = ({
     <>
       <Row gap={SPACE.small}>
         <View style={styles.words}>
-          <Text weight={strong ? 'extraBold' : 'medium'}>{label}</Text>
+          <Text
+            weight={strong ? 'extraBold' : 'medium'}
+            numberOfLines={onPress ? 2 : undefined}>
+            {label}
+          </Text>
           {note ? (
             <Text variant="caption" color="muted">
               {note}

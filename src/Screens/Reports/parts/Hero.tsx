@@ -15,7 +15,7 @@ export const Hero = ({label, value, badge, children}: Props): ReactNode => (
   <Card>
     <View>
       <Row gap={SPACE.small} style={styles.top}>
-        <Text aria-hidden variant="label" color="muted">
+        <Text aria-hidden variant="label" color="muted" style={styles.label}>
           {label}
         </Text>
         {badge}
@@ -30,4 +30,7 @@ export const Hero = ({label, value, badge, children}: Props): ReactNode => (
   </Card>
 );
 
-const styles = StyleSheet.create({top: {justifyContent: 'space-between'}});
+const styles = StyleSheet.create({
+  top: {justifyContent: 'space-between'},
+  label: {flexShrink: 0, maxWidth: '60%'},
+});

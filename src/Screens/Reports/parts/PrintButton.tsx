@@ -11,10 +11,16 @@ type Printable = {sheet: ReportSheet} | null;
 interface Props extends Pick<ButtonProps, 'variant' | 'compact'> {
   kind: PeriodKind | 'trip' | 'check' | 'cashUp';
   report(): Printable | Promise<Printable>;
+  /** Replaces the visible label. The accessible name is unchanged. */
+  shortLabel?: string;
 }
 
-/** A compact one leaves the verb to its icon. */
-export const PrintButton = ({kind, report, ...look}: Props): ReactNode => {
+export const PrintButton = ({
+  kind,
+  report,
+  shortLabel,
+  ...look
+}: Props): ReactNode => {
   const {t} = useTranslation();
   const {reports} = useServices();
   const toast = useToast();
@@ -30,7 +36,7 @@ export const PrintButton = ({kind, report, ...look}: Props): ReactNode => {
     <Button
       {...look}
       icon="printer-outline"
-      label={look.compact ? t(`sheet.titles.${kind}`) : label}
+      label={shortLabel ?? label}
       aria-label={label}
       busy={print.busy}
       onPress={print.run}

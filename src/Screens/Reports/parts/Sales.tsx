@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SalesReport, ReportSheet, Tally} from '@farestub/core/reports';
+import type {
+  SalesReport,
+  ReportSheet,
+  SheetRow,
+  Tally,
+} from '@farestub/core/reports';
 import {Divided, Row, StatTile} from '../../../Components';
 import {useFormat} from '../../../hooks';
 import {FigureRow} from './FigureRow';
@@ -42,9 +47,15 @@ export const SalesSummary = ({report: {totals, sheet}}: Props): ReactNode => {
   );
 };
 
+interface BreakdownProps extends Props {
+  /** Sorts stages by descending sales, for reports with no single travel order. */
+  sortStagesBySales?: boolean;
+}
+
 export const SalesBreakdown = ({
   report: {totals, byStage, sheet},
-}: Props): ReactNode => {
+  sortStagesBySales,
+}: BreakdownProps): ReactNode => {
   const ofSales = (id: string, tallies: Record<string, Tally>): ReactNode => {
     const section = findSection(sheet, id);
     const shares = section?.rows.map(
@@ -52,14 +63,24 @@ export const SalesBreakdown = ({
     );
     return <Figures section={section} shares={shares} />;
   };
-  const busiest = byStage.reduce((most, {amount}) => Math.max(most, amount), 1);
+  const maxStageAmount = byStage.reduce(
+    (max, {amount}) => Math.max(max, amount),
+    1,
+  );
+  const stages = findSection(sheet, 'stages');
+  const getStageShare = ({id}: SheetRow): number =>
+    (byStage[Number(id)]?.amount ?? 0) / maxStageAmount;
+  const rows = [...(stages?.rows ?? [])];
+  if (sortStagesBySales) {
+    rows.sort((a, b) => getStageShare(b) - getStageShare(a));
+  }
   return (
     <>
       {ofSales('payments', totals.byPayment)}
       {ofSales('types', totals.byType)}
       <Figures
-        section={findSection(sheet, 'stages')}
-        shares={byStage.map(({amount}) => amount / busiest)}
+        section={stages && {...stages, rows}}
+        shares={rows.map(getStageShare)}
       />
       {['expenses', 'exceptions', 'voids'].map(id => (
         <Figures key={id} section={findSection(sheet, id)} />

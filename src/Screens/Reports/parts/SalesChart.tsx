@@ -76,7 +76,9 @@ export const SalesChart = ({
         onResponderMove={follow}
         onResponderRelease={follow}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-        <View aria-hidden style={styles.plot}>
+        <View
+          aria-hidden
+          style={[styles.plot, {paddingLeft: (column - barWidth) / 2}]}>
           {width > 0 && (
             <BarChart
               data={amounts.map((amount, at) => ({
@@ -88,7 +90,7 @@ export const SalesChart = ({
               maxValue={highest}
               barWidth={barWidth}
               spacing={column - barWidth}
-              initialSpacing={(column - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={barWidth / 4}
               barBorderTopRightRadius={barWidth / 4}
@@ -129,7 +131,7 @@ export const SalesChart = ({
 };
 
 const styles = StyleSheet.create({
-  chart: {marginBottom: -SPACE.gap},
+  chart: {marginTop: SPACE.tight, marginBottom: -SPACE.gap},
   plot: {height: HEIGHT, overflow: 'hidden', pointerEvents: 'none'},
   ticks: {
     flexDirection: 'row',
