@@ -1,12 +1,15 @@
 import {Mutex} from 'async-mutex';
-import type {SecretsPort} from '../ports';
-import {refuseKeychain} from '../storage/keychain';
-import {assertFormat} from '../storage/keyValue';
+import type {ClockPort, SecretsPort} from '../ports';
+import {readPage, writePage} from './journalPages';
+import type {JournalEntry} from './journalPages';
 
-const JOURNAL_FORMAT = 1;
-
-/** The system flushes the store within about 30 s. This is over 20 printed sales. */
-export const JOURNAL_COMMITS = 64;
+/** Linux can leave a write unflushed for 35 s, and F2FS checkpoints every 60 s. */
+export const RETENTION_MS = 120_000;
+/** The newest commits are retained whatever their age. */
+export const MIN_RETAINED_COMMITS = 64;
+const COMMITS_PER_SEGMENT = 32;
+/** Bounds keychain use. It covers four printed sales a second for `RETENTION_MS`. */
+const MAX_SEGMENTS = 32;
 
 /**
  * Large values that seldom change have a page of their own, so that a sale
@@ -14,19 +17,23 @@ export const JOURNAL_COMMITS = 64;
  */
 export type JournalPage = 'recent' | 'bulky';
 
-interface Entry {
-  seq: number;
-  json: string;
+/** An immutable keychain item with entries moved out of the recent page, up to commit `lastSeq`. */
+interface Segment {
+  slot: number;
+  lastSeq: number;
+  /** On the monotonic clock, so each launch resets it. */
+  expiresAtMs: number;
 }
 
-interface StoredPage {
-  format: number;
-  /** The page covers the commits after this one, up to `seq`. */
+/** The header of the recent page. Writing it commits a flush. */
+interface Manifest {
+  /** The journal covers the commits after this one, up to `seq`. */
   afterSeq: number;
   seq: number;
-  /** The bulky page alternates between two slots, so a flush cut short spoils neither page. */
+  /** The bulky page alternates between two slots, so an interrupted flush leaves the last one valid. */
   bulkySlot: number;
-  entries: [key: string, seq: number, value: unknown][];
+  /** Oldest first. */
+  segments: Segment[];
 }
 
 export interface Recovery {
@@ -38,7 +45,8 @@ export interface Recovery {
 }
 
 const RECENT_ITEM = 'journal.recent';
-const bulkyItem = (slot: number): string => `journal.bulky${slot}`;
+const getBulkyItem = (slot: number): string => `journal.bulky${slot}`;
+const getSegmentItem = (slot: number): string => `journal.segment${slot}`;
 
 /**
  * A copy of the newest commits in the keychain. The store can lose those in a
@@ -46,44 +54,61 @@ const bulkyItem = (slot: number): string => `journal.bulky${slot}`;
  */
 export class Journal {
   private readonly secrets: SecretsPort;
+  private readonly clock: ClockPort;
   private readonly pages = {
-    recent: new Map<string, Entry>(),
-    bulky: new Map<string, Entry>(),
+    recent: new Map<string, JournalEntry>(),
+    bulky: new Map<string, JournalEntry>(),
   };
-  private readonly flushing = new Mutex();
+  private readonly writeLock = new Mutex();
+  /** Slots whose segments have left the manifest and are still in the keychain. */
+  private readonly expiredSlots = new Set<number>();
+  private segments: Segment[] = [];
   private afterSeq = 0;
   private seq = 0;
   private flushedSeq = 0;
   private bulkySeq = 0;
   private bulkySlot = 0;
 
-  constructor(secrets: SecretsPort) {
+  constructor(secrets: SecretsPort, clock: ClockPort) {
     this.secrets = secrets;
+    this.clock = clock;
   }
 
   /** Loads the journal, and returns the commits after the store's `storedSeq`. */
   async open(storedSeq: number): Promise<Recovery | null> {
-    const recent = await this.read(RECENT_ITEM);
+    const recent = await readPage<Manifest>(this.secrets, RECENT_ITEM);
+    const manifest = recent.header;
     // An iPhone's keychain outlives the app: beside an empty store it is another install's.
-    if (!recent || (storedSeq === 0 && recent.afterSeq > 0)) {
+    if (!manifest || (storedSeq === 0 && manifest.afterSeq > 0)) {
       this.afterSeq = this.seq = this.flushedSeq = storedSeq;
       this.bulkySeq = storedSeq + 1;
       return null;
     }
-    const bulky = await this.read(bulkyItem(recent.bulkySlot));
-    this.bulkySlot = recent.bulkySlot;
-    this.afterSeq = recent.afterSeq;
-    this.seq = this.flushedSeq = recent.seq;
-    const writes = [
-      ...this.load('bulky', bulky),
-      ...this.load('recent', recent),
-    ]
-      .filter(([, entry]) => entry.seq > storedSeq)
-      .map(([key, entry]): [string, string] => [key, entry.json]);
-    const lost = Math.max(0, recent.afterSeq - storedSeq);
-    return writes.length === 0
+    const bulky = await readPage(
+      this.secrets,
+      getBulkyItem(manifest.bulkySlot),
+    );
+    bulky.entries.forEach(entry => this.pages.bulky.set(entry.key, entry));
+    recent.entries.forEach(entry => this.pages.recent.set(entry.key, entry));
+    const expiresAtMs = this.clock.monotonicMs() + RETENTION_MS;
+    this.segments = manifest.segments.map(segment => ({
+      ...segment,
+      expiresAtMs,
+    }));
+    this.bulkySlot = manifest.bulkySlot;
+    this.afterSeq = manifest.afterSeq;
+    this.seq = this.flushedSeq = manifest.seq;
+
+    const segmentEntries = await this.readSegmentsAfter(storedSeq);
+    const writes = new Map(
+      [...bulky.entries, ...segmentEntries, ...recent.entries]
+        .filter(({seq}) => seq > storedSeq)
+        .map(({key, json}) => [key, json]),
+    );
+    const lost = Math.max(0, manifest.afterSeq - storedSeq);
+    return writes.size === 0
       ? null
-      : {writes, commits: recent.seq - storedSeq - lost, lost};
+      : {writes: [...writes], commits: manifest.seq - storedSeq - lost, lost};
   }
 
   /** The newest commit that has been recorded. */
@@ -96,70 +121,119 @@ export class Journal {
     writes: {key: string; json: string; page: JournalPage}[],
   ): void {
     this.seq = seq;
-    this.afterSeq = Math.max(this.afterSeq, seq - JOURNAL_COMMITS);
     for (const {key, json, page} of writes) {
-      this.pages[page].set(key, {seq, json});
+      this.pages[page].set(key, {key, seq, json});
       this.bulkySeq = page === 'bulky' ? seq : this.bulkySeq;
-    }
-    for (const page of Object.values(this.pages)) {
-      page.forEach(
-        (entry, key) => entry.seq <= this.afterSeq && page.delete(key),
-      );
     }
   }
 
   /** Resolves once every commit recorded so far would survive a power cut. */
   async flush(): Promise<void> {
-    const wanted = this.seq;
-    await this.flushing.runExclusive(async () => {
-      if (this.flushedSeq >= wanted) {
-        return;
+    const targetSeq = this.seq;
+    if (this.flushedSeq >= targetSeq) {
+      return;
+    }
+    await this.writeLock.runExclusive(async () => {
+      if (this.flushedSeq < targetSeq) {
+        await this.writePages();
       }
-      const {seq} = this;
-      const bulkyChanged = this.bulkySeq > this.flushedSeq;
-      const slot = bulkyChanged ? 1 - this.bulkySlot : this.bulkySlot;
-      const recent = this.serialize('recent', slot);
-      if (bulkyChanged) {
-        await this.secrets
-          .set(bulkyItem(slot), this.serialize('bulky', slot))
-          .catch(refuseKeychain);
-      }
-      await this.secrets.set(RECENT_ITEM, recent).catch(refuseKeychain);
-      this.bulkySlot = slot;
-      this.flushedSeq = seq;
     });
+    // Printing does not wait for this. If it fails, the next flush retries it.
+    this.writeLock
+      .runExclusive(() => this.rotateSegments())
+      .catch(() => undefined);
   }
 
   /** The keys whose newest values the keychain does not hold yet. */
   unflushed(): [string, JournalPage][] {
     return (['recent', 'bulky'] as const).flatMap(page =>
-      [...this.pages[page]]
-        .filter(([, entry]) => entry.seq > this.flushedSeq)
-        .map(([key]): [string, JournalPage] => [key, page]),
+      [...this.pages[page].values()]
+        .filter(({seq}) => seq > this.flushedSeq)
+        .map(({key}): [string, JournalPage] => [key, page]),
     );
   }
 
-  private serialize(page: JournalPage, bulkySlot: number): string {
-    const entries = [...this.pages[page]].map(
-      ([key, {seq, json}]) => `[${JSON.stringify(key)},${seq},${json}]`,
-    );
-    return `{"format":${JOURNAL_FORMAT},"afterSeq":${this.afterSeq},"seq":${this.seq},"bulkySlot":${bulkySlot},"entries":[${entries.join()}]}`;
-  }
-
-  private load(
-    page: JournalPage,
-    stored: StoredPage | null,
-  ): Map<string, Entry> {
-    for (const [key, seq, value] of stored?.entries ?? []) {
-      this.pages[page].set(key, {seq, json: JSON.stringify(value)});
+  private async writePages(): Promise<void> {
+    const {seq} = this;
+    const recentEntries = [...this.pages.recent.values()];
+    const expired = this.listExpiredSegments();
+    const segments = this.segments.slice(expired.length);
+    const afterSeq = expired.at(-1)?.lastSeq ?? this.afterSeq;
+    let {bulkySlot} = this;
+    if (this.bulkySeq > this.flushedSeq) {
+      bulkySlot = 1 - bulkySlot;
+      await writePage(
+        this.secrets,
+        getBulkyItem(bulkySlot),
+        this.pages.bulky.values(),
+      );
     }
-    return this.pages[page];
+    const manifest: Manifest = {afterSeq, seq, bulkySlot, segments};
+    await writePage(this.secrets, RECENT_ITEM, recentEntries, manifest);
+
+    this.flushedSeq = seq;
+    this.afterSeq = afterSeq;
+    this.bulkySlot = bulkySlot;
+    this.segments = segments;
+    this.deleteEntriesThrough('bulky', afterSeq);
+    expired.forEach(({slot}) => this.expiredSlots.add(slot));
   }
 
-  private async read(item: string): Promise<StoredPage | null> {
-    const text = await this.secrets.get(item).catch(refuseKeychain);
-    const stored = JSON.parse(text ?? 'null') as StoredPage | null;
-    assertFormat(stored, JOURNAL_FORMAT);
-    return stored;
+  private listExpiredSegments(): Segment[] {
+    const nowMs = this.clock.monotonicMs();
+    const excessCount = this.segments.length - MAX_SEGMENTS;
+    return this.segments.filter(
+      ({lastSeq, expiresAtMs}, index) =>
+        index < excessCount ||
+        (expiresAtMs <= nowMs && lastSeq <= this.seq - MIN_RETAINED_COMMITS),
+    );
+  }
+
+  /** Makes at most one keychain write, which bounds the delay to the next flush. */
+  private async rotateSegments(): Promise<void> {
+    const lastSegmentSeq = this.segments.at(-1)?.lastSeq ?? this.afterSeq;
+    const [expiredSlot] = this.expiredSlots;
+    if (this.flushedSeq - lastSegmentSeq >= COMMITS_PER_SEGMENT) {
+      await this.writeSegment();
+    } else if (expiredSlot !== undefined) {
+      await this.secrets.remove(getSegmentItem(expiredSlot));
+      this.expiredSlots.delete(expiredSlot);
+    }
+  }
+
+  /** Moves the flushed entries out of the recent page, which every commit rewrites. */
+  private async writeSegment(): Promise<void> {
+    const lastSeq = this.flushedSeq;
+    const usedSlots = new Set(this.segments.map(({slot}) => slot));
+    let slot = 0;
+    while (usedSlots.has(slot)) {
+      slot++;
+    }
+    const entries = [...this.pages.recent.values()].filter(
+      ({seq}) => seq <= lastSeq,
+    );
+    await writePage(this.secrets, getSegmentItem(slot), entries);
+
+    const expiresAtMs = this.clock.monotonicMs() + RETENTION_MS;
+    this.segments.push({slot, lastSeq, expiresAtMs});
+    this.expiredSlots.delete(slot);
+    this.deleteEntriesThrough('recent', lastSeq);
+  }
+
+  private deleteEntriesThrough(page: JournalPage, lastSeq: number): void {
+    for (const {key, seq} of this.pages[page].values()) {
+      if (seq <= lastSeq) {
+        this.pages[page].delete(key);
+      }
+    }
+  }
+
+  private async readSegmentsAfter(storedSeq: number): Promise<JournalEntry[]> {
+    const pages = await Promise.all(
+      this.segments
+        .filter(({lastSeq}) => lastSeq > storedSeq)
+        .map(({slot}) => readPage(this.secrets, getSegmentItem(slot))),
+    );
+    return pages.flatMap(({entries}) => entries);
   }
 }
