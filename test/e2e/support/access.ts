@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import type {Credentials} from '@farestub/core/api/phone';
+import type {TestServer} from '../../support/server';
 import type {Phone} from './phone';
 import {choosePin, shownRecoveryKey} from './settings';
 
@@ -84,3 +85,7 @@ export const firstRunLinked = async (
   await phone.button('Link this phone').click();
   await expect(account(phone)).toBeVisible();
 };
+
+/** Returns the PIN code in the latest mail that `backend` sent. */
+export const getMailedCode = (backend: TestServer) =>
+  /Code: (\d{6})/.exec(backend.mails.at(-1)!.text)![1];
