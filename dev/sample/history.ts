@@ -1,3 +1,4 @@
+import {createPaymentQr} from '@farestub/core/api/payments';
 import {login} from '@farestub/core/api/phone';
 import type {Credentials} from '@farestub/core/api/phone';
 import {SYNC_FORMAT, sync} from '@farestub/core/api/sync';
@@ -5,13 +6,17 @@ import {sumAmounts} from '@farestub/core/fares';
 import type {CashUp, RecordBatch} from '@farestub/core/model';
 import {localDay, shiftDay, toInstant} from '@farestub/core/time';
 import {randomBytes, randomInt, randomUUID} from 'node:crypto';
-import {setInterval} from 'node:timers';
+import {setTimeout} from 'node:timers/promises';
 import {createApiClient} from '../server/apiClient';
 import type {ApiClient} from '../server/apiClient';
+import type {BankLink} from '../server/walletBank';
 import {STAGE_MS, driveTrip, oneIn} from './historyTrip';
 import type {SampleBus, TripRecords} from './historyTrip';
+import {addWalletSales, sendBankCallback} from './historyWallet';
 
 const DAYS = 21;
+/** Each e-wallet sale costs two requests at startup, so only recent days have them. */
+const WALLET_DAY_COUNT = 7;
 const MANILA_OFFSET_MINUTES = 8 * 60;
 const HEADWAY_MS = 100 * 60_000;
 const SYNC_EVERY_MS = 30_000;
@@ -23,7 +28,9 @@ const cashUpOf = (
   trips: TripRecords[],
 ): CashUp => {
   const tickets = trips.flatMap(records => records.tickets);
-  const cashSales = sumAmounts(tickets.filter(({voided}) => !voided));
+  const cashSales = sumAmounts(
+    tickets.filter(({payment, voided}) => payment === 'cash' && !voided),
+  );
   const expenses = sumAmounts(trips.flatMap(records => records.expenses));
   return {
     id: randomUUID(),
@@ -47,8 +54,20 @@ const cashUpOf = (
   };
 };
 
+/** Never resolves. Its timer is unreferenced, so it does not keep the process alive. */
+const sendHeartbeats = async (
+  sendEmptyBatch: () => Promise<void>,
+): Promise<void> => {
+  for (;;) {
+    await setTimeout(SYNC_EVERY_MS, undefined, {ref: false});
+    // Fails while the sample device is revoked in the portal.
+    await sendEmptyBatch().catch(() => undefined);
+  }
+};
+
 const runBus = async (
   api: ApiClient,
+  bankLink: BankLink,
   credentials: Credentials,
   index: number,
 ): Promise<void> => {
@@ -91,51 +110,65 @@ const runBus = async (
     }
   };
 
+  /** Settles the trip's e-wallet payments first, so that its tickets raise no flag. */
+  const sendTrip = async (records: TripRecords): Promise<void> => {
+    for (const {id: ref, tripId, amount} of records.walletAttempts) {
+      const body = {ref, tripId, amount, currency: settings.currency};
+      const payment = await api.call(createPaymentQr, {body}, deviceToken);
+      await sendBankCallback(bankLink, payment);
+    }
+    await send(records);
+  };
+
   const today = localDay(Date.now(), MANILA_OFFSET_MINUTES);
   for (let daysAgo = DAYS; daysAgo > 0; daysAgo--) {
     const day = shiftDay(today, -daysAgo);
     const firstMs = Date.parse(`${day}T05:30+08:00`) + randomInt(40) * 60_000;
     const isSunday = new Date(day).getUTCDay() === 0;
-    const trips = Array.from({length: isSunday ? 4 : 6}, (_, run) =>
+    const cashTrips = Array.from({length: isSunday ? 4 : 6}, (_, run) =>
       driveTrip(
         bus,
         {day, direction: run % 2 ? 'reverse' : 'forward'},
         firstMs + run * HEADWAY_MS,
       ),
     );
-    // Something for the operator to attend to: two lost tickets, and a wrong fare.
-    const tickets = daysAgo === 2 ? (trips[0]?.tickets ?? []) : [];
+    // Raises one serialGap flag and one fareMismatch flag.
+    const tickets = daysAgo === 2 ? (cashTrips[0]?.tickets ?? []) : [];
     if (index === 1) {
       tickets.splice(4, 2);
     } else if (index === 2 && tickets[3]) {
       tickets[3].amount -= 500;
     }
+    const trips =
+      daysAgo < WALLET_DAY_COUNT ? cashTrips.map(addWalletSales) : cashTrips;
     for (const records of trips) {
-      await send(records);
+      await sendTrip(records);
     }
     await send({cashUps: [cashUpOf(bus, day, trips)]});
   }
 
   const stagesRun = randomInt(2, route.stages.length);
   const direction = index % 2 ? 'reverse' : 'forward';
-  await send(
-    driveTrip(
-      bus,
-      {day: today, direction},
-      Date.now() - stagesRun * STAGE_MS,
-      stagesRun,
-    ),
+  const openTrip = driveTrip(
+    bus,
+    {day: today, direction},
+    Date.now() - stagesRun * STAGE_MS,
+    stagesRun,
   );
-  setInterval(() => send({}).catch(() => undefined), SYNC_EVERY_MS).unref();
+  await sendTrip(addWalletSales(openTrip));
+  void sendHeartbeats(() => send({}));
 };
 
 /** Gives each login a phone that syncs three weeks of trips, and is then heard on an open one. */
 export const sendSampleHistory = async (
   apiUrl: string,
   logins: Credentials[],
+  bankLink: BankLink,
 ): Promise<void> => {
   const api = createApiClient(apiUrl);
   await Promise.all(
-    logins.map((credentials, index) => runBus(api, credentials, index)),
+    logins.map((credentials, index) =>
+      runBus(api, bankLink, credentials, index),
+    ),
   );
 };

@@ -25,9 +25,7 @@ export interface SampleBus extends Pick<
   nextSerial: number;
 }
 
-export type TripRecords = Required<
-  Omit<RecordBatch, 'cashUps' | 'walletAttempts'>
->;
+export type TripRecords = Required<Omit<RecordBatch, 'cashUps'>>;
 
 const PARTIES: SaleDraft['quantities'][] = [
   ...Array(9).fill({adult: 1}),
@@ -63,6 +61,7 @@ export const driveTrip = (
     pings: [],
     inspections: [],
     audits: [],
+    walletAttempts: [],
   };
 
   const sell = (

@@ -14,6 +14,7 @@ import {ensureDatabase} from './database';
 import {createMailbox} from './mailbox';
 import {SAMPLE_ADMIN, SAMPLE_LOGINS, seedSampleOperator} from './seed';
 import {startWallet} from './wallet';
+import {getBankLink} from './walletSeed';
 
 const DEV_DATABASE = 'farestub_dev';
 
@@ -58,11 +59,13 @@ export const startApi = async (
   server.on('request', express().use(tools, createApp(deps)));
   tools.get('/portal{/*path}', await servePortal(server));
   if (session) {
-    const wallet = await startWallet({deps, apiUrl, ...session});
+    const walletSetup = {deps, apiUrl, ...session};
+    const wallet = await startWallet(walletSetup);
     tools.use('/dev/wallet', wallet.router);
-  }
-  if (isNew) {
-    await sendSampleHistory(apiUrl, SAMPLE_LOGINS);
+    if (isNew) {
+      const bankLink = await getBankLink(walletSetup);
+      await sendSampleHistory(apiUrl, SAMPLE_LOGINS, bankLink);
+    }
   }
   return {url: deps.settings.publicUrl, hasSample: session !== null};
 };

@@ -1,12 +1,31 @@
 import {createBooking} from '@farestub/core/api/bookings';
 import type {Booking} from '@farestub/core/api/bookings';
 import {listRoutes} from '@farestub/core/api/network';
-import {setMerchant} from '@farestub/core/api/payments';
+import {paymentCallback, setMerchant} from '@farestub/core/api/payments';
 import {localDay} from '@farestub/core/time';
 import {merchantOf} from '../../server/src/payments/merchant';
 import {createApiClient} from './apiClient';
 import type {WalletSetup} from './wallet';
 import {SAMPLE_MERCHANT_QR} from './walletBank';
+import type {BankLink} from './walletBank';
+
+export const getBankLink = async ({
+  deps,
+  apiUrl,
+  operatorId,
+}: WalletSetup): Promise<BankLink> => {
+  const merchant = await merchantOf(deps.db, operatorId);
+  if (!merchant) {
+    throw new Error(
+      `Operator ${operatorId} has no merchant; call seedPayments first`,
+    );
+  }
+  return {
+    callbackUrl:
+      apiUrl + paymentCallback.path.replace(':operatorId', operatorId),
+    callbackSecret: merchant.callbackSecret,
+  };
+};
 
 /** Gives the sample operator a merchant QR once, and a booking on its first route each day. */
 export const seedPayments = async ({
