@@ -24,10 +24,7 @@ import {PeriodStepper} from './parts/PeriodStepper';
 import {PrintButton} from './parts/PrintButton';
 import {useReport} from './parts/useReport';
 
-export const CashUp = ({
-  route,
-  navigation,
-}: ScreenProps<'CashUp'>): ReactNode => {
+export const CashUp = ({route}: ScreenProps<'CashUp'>): ReactNode => {
   const {t} = useTranslation();
   const {reports} = useServices();
   const format = useFormat();
