@@ -145,7 +145,7 @@ export const finishJob = (job: Job, read: ImportedRoute[]): ImportResult => {
     hasFares: routes.some(route => route.brought.fares),
     hasCoordinates: routes.some(route => route.brought.coordinates),
     // A fare that could not be read has its own problem, and is not also missing.
-    problems: problems.filter(({code}) => !blocked || code !== 'faresMissing'),
+    problems: blocked ? job.report.problems('faresMissing') : problems,
   };
 };
 

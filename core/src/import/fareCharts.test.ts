@@ -160,6 +160,12 @@ test('lists the first problems of a kind and counts the rest', () => {
   expect(problems.at(-1).code).toBe('moreProblems');
 });
 
+test('a blocked import does not count the missing-fare warnings that it omits', () => {
+  const rows = many(100, index => `R${index},A,B,1\nR${index},B,C,1`);
+  const {problems} = read(`Route,From,To,Fare\n${rows}\nR1,A,C,ask`);
+  expect(problems.map(({code}) => code)).toEqual(['fareInvalid']);
+});
+
 test('any cells give valid routes or an error', () => {
   const cell = fc.constantFrom(
     ...',,,A,B,C,a,1,2,3.5,-,.,Stop,From,To,Fare,Lat,Lng,Route,Total'.split(

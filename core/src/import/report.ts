@@ -37,8 +37,8 @@ export interface Report {
   add: (problem: Problem) => void;
   /** The same collection, for problems in another file or sheet. */
   within: (source: string) => Report;
-  /** Errors first. */
-  problems: () => Problem[];
+  /** Errors first. Warnings with code `omittedWarning` are neither listed nor counted. */
+  problems: (omittedWarning?: ProblemCode) => Problem[];
 }
 
 const isError = (problem: Problem): boolean => problem.severity === 'error';
@@ -89,11 +89,20 @@ export const createReport = (firstSource: string | null = null): Report => {
         }
         add(thrown.problem);
       },
-      problems: () => [
-        ...listed.filter(isError),
-        ...listed.filter(problem => !isError(problem)),
-        ...(total > listed.length ? [warning('moreProblems', {total})] : []),
-      ],
+      problems: omittedWarning => {
+        const problems = [
+          ...listed.filter(isError),
+          ...listed.filter(
+            problem => !isError(problem) && problem.code !== omittedWarning,
+          ),
+        ];
+        const problemCount =
+          total - (counts.get(`warning${omittedWarning}`) ?? 0);
+        if (problemCount > problems.length) {
+          problems.push(warning('moreProblems', {total: problemCount}));
+        }
+        return problems;
+      },
     };
   };
 
