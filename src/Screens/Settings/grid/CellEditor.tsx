@@ -97,6 +97,7 @@ export const CellEditor = ({
 const styles = StyleSheet.create({
   heading: {marginTop: -SPACE.small, marginBottom: -SPACE.tight},
   words: {flex: 1},
-  name: {flexShrink: 1},
+  // With flexShrink, one long name would truncate a short one to its initial.
+  name: {maxWidth: '45%'},
   swap: {width: SIZE.button},
 });

@@ -4,6 +4,7 @@ import {Screen, SettingsGroup, SettingsRow, Text} from '../../../Components';
 import {useAppSelector, useServices} from '../../../hooks';
 import {useSettingsLock} from '../../../hooks/useSettingsLock';
 import {selectDevice} from '../../../redux/ledgerSlice';
+import {TransferGroup} from '../../Transfer/TransferGroup';
 import {LinkedNotice, TripNotice} from '../EditNotice';
 import {ClockBanner} from './ClockBanner';
 import {NetworkGroup} from './NetworkGroup';
@@ -17,7 +18,7 @@ export const Menu = (errands: PinErrands): ReactNode => {
   const {lock} = useSettingsLock();
   const about = [
     [t('settings.version'), useServices().ports.device.appVersion],
-    [t('settings.deviceId'), useAppSelector(selectDevice).id],
+    [t('deviceMode.deviceId'), useAppSelector(selectDevice).id],
   ] as const;
   return (
     <Screen
@@ -30,6 +31,7 @@ export const Menu = (errands: PinErrands): ReactNode => {
       <NetworkGroup />
       <TripsGroup />
       <PhoneGroups />
+      <TransferGroup />
       <PinGroup {...errands} />
       <SettingsGroup title={t('settings.sections.about')}>
         {about.map(([label, value]) => (
