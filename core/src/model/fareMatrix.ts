@@ -9,6 +9,21 @@ export interface FareCell {
 const UNSET = -1;
 const RUN = /^(\d{1,10})?(?:\*(\d{1,6}))?$/;
 
+interface Run {
+  amount: number;
+  cellCount: number;
+}
+
+const parseRun = (text: string): Run | null => {
+  const match = RUN.exec(text);
+  if (!match) {
+    return null;
+  }
+  const amount = Number(match[1] ?? UNSET);
+  const cellCount = Number(match[2] ?? 1);
+  return amount <= LIMITS.fare && cellCount > 0 ? {amount, cellCount} : null;
+};
+
 /**
  * The fare cells of one route, by stage order from 1.
  *
@@ -31,19 +46,22 @@ export class FareMatrix {
   /** `null` when the text is malformed or does not fit `stageCount`. */
   static unpack(stageCount: number, packed: string): FareMatrix | null {
     const matrix = new FareMatrix(stageCount);
-    let start = 0;
-    for (const run of packed === '' ? [] : packed.split(',')) {
-      const match = RUN.exec(run);
-      if (!match) {
+    // A matrix has thousands of runs but few distinct ones, so each is parsed once.
+    const runsByText = new Map<string, Run | null>();
+    const {amounts} = matrix;
+    let index = 0;
+    for (const text of packed === '' ? [] : packed.split(',')) {
+      let run = runsByText.get(text);
+      if (run === undefined) {
+        run = parseRun(text);
+        runsByText.set(text, run);
+      }
+      if (run === null || index + run.cellCount > amounts.length) {
         return null;
       }
-      const amount = Number(match[1] ?? UNSET);
-      const end = start + Number(match[2] ?? 1);
-      if (amount > LIMITS.fare || end <= start || end > matrix.amounts.length) {
-        return null;
+      for (const end = index + run.cellCount; index < end; index++) {
+        amounts[index] = run.amount;
       }
-      matrix.amounts.fill(amount, start, end);
-      start = end;
     }
     return matrix;
   }

@@ -6,6 +6,9 @@ export type Key<Value> = string & {readonly valueType?: Value};
 
 export const KEYS_PER_CALL = 500;
 
+/** For values of several kilobytes. A sale's commit may have to wait for one such write. */
+const LARGE_VALUES_PER_CALL = 50;
+
 export const splitIntoChunks = <Item>(
   items: readonly Item[],
   size = KEYS_PER_CALL,
@@ -60,7 +63,7 @@ export const writeInParts = async (
   storage: StoragePort,
   entries: readonly [string, unknown][],
 ): Promise<void> => {
-  for (const chunk of splitIntoChunks(entries)) {
+  for (const chunk of splitIntoChunks(entries, LARGE_VALUES_PER_CALL)) {
     await writeAtomically(
       storage,
       chunk.map(([key, value]) => [key, JSON.stringify(value)]),

@@ -1,4 +1,3 @@
-import {getConfig} from '@farestub/core/api/phone';
 import {SYNC_FORMAT, sync} from '@farestub/core/api/sync';
 import type {SyncResponse} from '@farestub/core/api/sync';
 import {Refusal, isRefusal} from '@farestub/core/refusal';
@@ -7,12 +6,12 @@ import {syncChanged} from '../../redux/syncSlice';
 import type {ApiClient} from '../api/client';
 import type {ServiceBase} from '../base';
 import {configSince} from '../catalog/catalog';
+import {downloadConfigChanges} from '../catalog/download';
 import type {OutgoingBatch} from '../ledger/outbox';
 import type {Session} from '../session/session';
 
 const FULL_BATCH = 500;
 export const UPLOAD_TIMEOUT_MS = 30_000;
-const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 /** Sends all that is queued, then takes any newer configuration. Throws what stopped it. */
 export type SyncRound = (operatorId: string) => Promise<void>;
@@ -91,12 +90,8 @@ export const createSyncRound = (
 
   const download = async (operatorId: string): Promise<boolean> => {
     store.dispatch(syncChanged({activity: 'downloading'}));
-    const query = {since: configSince(catalog.edition())};
-    const changes = await api.call(
-      getConfig,
-      {query},
-      {timeoutMs: DOWNLOAD_TIMEOUT_MS},
-    );
+    const since = configSince(catalog.edition());
+    const changes = await downloadConfigChanges(api, clock, since);
     await session.learnOf(operatorId, changes.staff);
     return catalog.applyRemote(operatorId, changes);
   };
