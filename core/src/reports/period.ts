@@ -1,8 +1,8 @@
 import type {Currency, Stop, Trip} from '../model';
-import {NO_TOTALS, addTotals, mergeByName} from './totals';
+import {NO_TOTALS, addTotals} from './totals';
 import type {Totals} from './totals';
 import {addStageTally, stageRows} from './tripFigures';
-import type {StageRow, TripFigures} from './tripFigures';
+import type {StageRow, StageTally, TripFigures} from './tripFigures';
 
 /** What the reports of a day, a week and a month need to know of a trip. */
 export interface TripSummary {
@@ -34,6 +34,17 @@ export const summarizeTrip = (
   ),
 });
 
+const sumStagesByName = (trips: TripSummary[]): StageRow[] => {
+  const talliesByName = new Map<string, StageTally>();
+  for (const {byStage} of trips) {
+    for (const row of byStage) {
+      const sum = talliesByName.get(row.name);
+      talliesByName.set(row.name, sum ? addStageTally(sum, row) : row);
+    }
+  }
+  return [...talliesByName].map(([name, tally]) => ({name, ...tally}));
+};
+
 /** Sums trips that share a currency. */
 export const salesReport = (
   currency: Currency,
@@ -41,10 +52,7 @@ export const salesReport = (
 ): SalesReport => ({
   currency,
   totals: trips.reduce((sum, {totals}) => addTotals(sum, totals), NO_TOTALS),
-  byStage: mergeByName(
-    trips.flatMap(summary => summary.byStage),
-    (a, b) => ({name: a.name, ...addStageTally(a, b)}),
-  ),
+  byStage: sumStagesByName(trips),
   trips,
 });
 

@@ -118,11 +118,16 @@ export const salesSections = (
       byStage.map((stage, index) => ({
         id: String(index),
         label: stage.name,
-        value: money(stage.amount),
-        note: t('sheet.onAndOff', {
-          on: number(stage.boarded),
-          off: number(stage.alighted),
-        }),
+        // Getters, because a month can have thousands of these rows and a screen shows few.
+        get value() {
+          return money(stage.amount);
+        },
+        get note() {
+          return t('sheet.onAndOff', {
+            on: number(stage.boarded),
+            off: number(stage.alighted),
+          });
+        },
       })),
     ),
     expenseSection(report, wording),
