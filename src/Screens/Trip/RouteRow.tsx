@@ -11,17 +11,19 @@ const FITS_PLATE = 8;
 
 export const RouteRow = ({
   route,
+  subtitle,
   ...props
 }: Partial<ListRowProps> & {route: RouteSummary}): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const stages = t('routePicker.stageCount', {total: route.stageCount});
+  const details =
+    subtitle ?? t('routePicker.stageCount', {total: route.stageCount});
   if (route.code.length > FITS_PLATE) {
     return (
       <ListRow
         icon="routes"
         title={route.name}
-        subtitle={`${route.code} · ${stages}`}
+        subtitle={`${route.code} · ${details}`}
         {...props}
       />
     );
@@ -40,7 +42,7 @@ export const RouteRow = ({
         </View>
       }
       title={route.name}
-      subtitle={stages}
+      subtitle={details}
       {...props}
     />
   );
