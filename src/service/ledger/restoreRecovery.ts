@@ -55,14 +55,16 @@ const compactRegister = async (
   });
 };
 
-const recomputeTripFigures = async (
+const rebuildTripBook = async (
   tx: Transaction,
   reader: LedgerReader,
   tripId: string,
 ): Promise<void> => {
   const book = await tx.require(keys.book(tripId));
+  const expenses = await reader.records('expenses', book.expenseIds);
+  const inspections = await reader.records('inspections', book.inspectionIds);
   let figures = NO_FIGURES;
-  for (const expense of await reader.records('expenses', book.expenseIds)) {
+  for (const expense of expenses) {
     figures = withExpense(figures, expense);
   }
   await reader.visitTickets(book, tickets => {
@@ -70,7 +72,12 @@ const recomputeTripFigures = async (
       figures = withTicket(figures, ticket);
     }
   });
-  tx.put(keys.book(tripId), {...book, figures});
+  tx.put(keys.book(tripId), {
+    ...book,
+    figures,
+    expenseIds: expenses.map(({id}) => id),
+    inspectionIds: inspections.map(({id}) => id),
+  });
 };
 
 const rebuildDayIndex = async (
@@ -80,7 +87,9 @@ const rebuildDayIndex = async (
 ): Promise<void> => {
   const book = await tx.require(keys.day(day));
   const tripIds = book.trips.map(({trip}) => trip.id);
-  tx.put(keys.day(day), {...book, trips: []}, 'bulky');
+  const cashUps = await reader.records('cashUps', book.cashUpIds);
+  const cashUpIds = cashUps.map(({id}) => id);
+  tx.put(keys.day(day), {...book, trips: [], cashUpIds}, 'bulky');
   for (const {id} of await reader.records('trips', tripIds)) {
     await fileUnderDay(tx, id);
   }
@@ -89,7 +98,7 @@ const rebuildDayIndex = async (
 /**
  * A restore's commits are not journaled, so a power loss can drop them while the
  * journal replays later commits. Removes the references that those later commits
- * hold to the dropped records: register entries, trip totals and day indexes.
+ * hold to the dropped records: register entries, trip books and day indexes.
  */
 export const repairIncompleteRestore = async (
   tx: Transaction,
@@ -105,7 +114,7 @@ export const repairIncompleteRestore = async (
   }
   const tripIds = getKeySuffixes(replayedKeys, keys.book(''));
   for (const {id} of await reader.records('trips', tripIds)) {
-    await recomputeTripFigures(tx, reader, id);
+    await rebuildTripBook(tx, reader, id);
   }
   for (const day of getKeySuffixes(replayedKeys, keys.day(''))) {
     await rebuildDayIndex(tx, reader, day);
