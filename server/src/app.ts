@@ -4,6 +4,7 @@ import cors from 'cors';
 import express from 'express';
 import type {Express, RequestHandler} from 'express';
 import {createAuthenticator} from './auth/authenticate';
+import {createRequestLimiter} from './auth/requestLimit';
 import type {Deps} from './deps';
 import {createHandlers} from './handlers';
 import {answerError} from './http/answerError';
@@ -21,6 +22,7 @@ const allowBrowsers: RequestHandler = (request, response, next) =>
 
 export const createApp = (deps: Deps): Express => {
   const authenticate = createAuthenticator(deps);
+  const limitRequests = createRequestLimiter(deps);
   const app = express()
     .disable('x-powered-by')
     .set('trust proxy', deps.settings.trustProxy)
@@ -39,6 +41,9 @@ export const createApp = (deps: Deps): Express => {
           ? null
           : await authenticate(request.headers.authorization, access);
       response.locals.caller = caller;
+      if (caller) {
+        limitRequests(caller);
+      }
       await serve(request, response, caller);
     });
   }

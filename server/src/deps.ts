@@ -12,6 +12,8 @@ export interface AppSettings {
   publicUrl: string;
   /** Express's `trust proxy`: a count of proxies, or their addresses. */
   trustProxy: number | string;
+  /** The limit for each phone, administrator and API key, per process. */
+  requestsPerMinute: number;
   /** The portal's built files. */
   portalDir: string;
 }

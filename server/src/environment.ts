@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DEFAULT_REQUESTS_PER_MINUTE} from './auth/requestLimit';
 import {DEFAULT_POOL_SIZE, connect} from './db/connect';
 import type {Deps} from './deps';
 import {createLogger} from './logger';
@@ -29,6 +30,7 @@ const environmentSchema = z
       .default('loopback'),
     WORKERS: whole(64).default(1),
     POOL_SIZE: whole(200).default(DEFAULT_POOL_SIZE),
+    REQUESTS_PER_MINUTE: whole(1_000_000).default(DEFAULT_REQUESTS_PER_MINUTE),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
@@ -65,6 +67,7 @@ export const depsFrom = (env: Environment): Deps => {
     settings: {
       publicUrl: origin,
       trustProxy: env.TRUST_PROXY,
+      requestsPerMinute: env.REQUESTS_PER_MINUTE,
       portalDir: PORTAL_DIR,
     },
   };

@@ -1,5 +1,6 @@
 import {createApiClient} from '../../dev/server/apiClient';
 import {createApp} from '../../server/src/app';
+import {DEFAULT_REQUESTS_PER_MINUTE} from '../../server/src/auth/requestLimit';
 import {connect} from '../../server/src/db/connect';
 import {migrateDatabase} from '../../server/src/db/migrate';
 import type {AppSettings, Deps} from '../../server/src/deps';
@@ -47,12 +48,13 @@ export const startServer = async (options: Options = {}) => {
   const settings = {
     publicUrl: url,
     trustProxy: 0,
+    requestsPerMinute: DEFAULT_REQUESTS_PER_MINUTE,
     portalDir: PORTAL_DIR,
     ...options.settings,
   };
   const deps: Deps = {db, logger, mailer, clock, settings};
   const app = createApp(deps);
-  listener.server.on('request', app);
+  listener.mountApp(app);
 
   return {
     url,

@@ -59,7 +59,7 @@ export const phoneLogin = ({db, clock}: Deps, feed: ConfigFeed): Handler => {
       );
     const admitted = await admits({
       account: `staff ${operatorKey} ${staffKey}`,
-      address: request.ip,
+      request,
       deviceKey: body.device.token
         ? await knownDeviceKey(db, operatorKey, body.device.token)
         : undefined,

@@ -6,7 +6,9 @@ interface Cost {
   p: number;
 }
 
-const COST: Cost = {N: 2 ** 15, r: 8, p: 1};
+// Two passes over 16 MiB. The allocator reuses a block of that size, whereas it
+// maps 32 MiB or more afresh for every hash.
+const COST: Cost = {N: 2 ** 14, r: 8, p: 2};
 const KEY_BYTES = 32;
 
 export const newSecret = (): string => randomBytes(32).toString('base64url');

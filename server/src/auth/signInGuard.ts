@@ -1,13 +1,17 @@
+import type {Request} from 'express';
 import type {Database} from '../db/connect';
-import {passwordMatches} from './secrets';
+import {createPasswordQueue} from './passwordQueue';
 import {createThrottle} from './throttle';
 
 const WINDOW_S = 15 * 60;
 
+// One queue per process, like the thread pool that it protects.
+const verifyPassword = createPasswordQueue();
+
 interface Attempt {
   /** The name that was typed, whether or not it exists. */
   account: string;
-  address: string | undefined;
+  request: Request;
   /** Set for a phone that showed its device token. */
   deviceKey?: number;
   password: string;
@@ -28,8 +32,9 @@ export const createSignInGuard = (
   const byAccount = limit('signInAccount', 50);
   const byBoth = limit('signIn', 10);
 
-  return async ({account, address, deviceKey, password, passwordHash}) => {
-    const source = deviceKey ? `device ${deviceKey}` : `address ${address}`;
+  return async ({account, request, deviceKey, password, passwordHash}) => {
+    const {ip, socket} = request;
+    const source = deviceKey ? `device ${deviceKey}` : `address ${ip}`;
     const forAccount = async (step: 'check' | 'take'): Promise<void> => {
       await byBoth[step](`${source} ${account}`);
       if (!deviceKey) {
@@ -38,7 +43,14 @@ export const createSignInGuard = (
     };
     await forAccount('check');
     await bySource.take(source);
-    const matches = await passwordMatches(password, passwordHash);
+    let matches: boolean;
+    try {
+      matches = await verifyPassword({password, passwordHash, socket});
+    } catch (error) {
+      // The password was not checked, so it does not count as a wrong one.
+      await bySource.giveBack(source);
+      throw error;
+    }
     // Guesses sent together all pass the first check, so a right one checks again.
     await forAccount(matches ? 'check' : 'take');
     if (matches) {

@@ -20,8 +20,8 @@ export interface Throttle {
   check(key: string): Promise<void>;
 }
 
-const throttled = ({msBeforeNext}: RateLimiterRes): HttpError => {
-  const retryAfterS = Math.ceil(msBeforeNext / 1000) || 1;
+export const createThrottledError = (retryAfterMs: number): HttpError => {
+  const retryAfterS = Math.ceil(retryAfterMs / 1000) || 1;
   const message = `Too many tries. Try again in ${Math.ceil(retryAfterS / 60)} min`;
   return new HttpError(429, 'throttled', message, {retryAfterS});
 };
@@ -43,7 +43,9 @@ export const createThrottle = (db: Database, rate: Rate): Throttle => {
       try {
         await limiter.consume(digest(key));
       } catch (refusal) {
-        throw refusal instanceof RateLimiterRes ? throttled(refusal) : refusal;
+        throw refusal instanceof RateLimiterRes
+          ? createThrottledError(refusal.msBeforeNext)
+          : refusal;
       }
     },
     async giveBack(key) {
@@ -52,7 +54,7 @@ export const createThrottle = (db: Database, rate: Rate): Throttle => {
     async check(key) {
       const count = await limiter.get(digest(key));
       if (count?.remainingPoints === 0) {
-        throw throttled(count);
+        throw createThrottledError(count.msBeforeNext);
       }
     },
   };

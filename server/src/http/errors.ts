@@ -29,6 +29,12 @@ export class HttpError extends Error {
 export const taken = (code: string, path: string, message: string): HttpError =>
   new HttpError(409, code, message, {fields: [{path, message}]});
 
+/** A 503 for a request that a full queue cannot take. */
+export const createBusyError = (): HttpError =>
+  new HttpError(503, 'unavailable', 'The server is busy. Try again shortly', {
+    retryAfterS: 5,
+  });
+
 /** The first row, or a 404 that names `what` was looked for. */
 export const found = <Row>([row]: Row[], what: string): Row => {
   if (row === undefined) {

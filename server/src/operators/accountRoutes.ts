@@ -52,7 +52,7 @@ export const accountRoutes = (deps: Deps): Handler[] => {
         .where(eq(admins.email, email));
       const admitted = await admits({
         account: `admin ${email}`,
-        address: request.ip,
+        request,
         password,
         passwordHash: admin?.passwordHash,
       });
@@ -72,7 +72,7 @@ export const accountRoutes = (deps: Deps): Handler[] => {
         .where(eq(admins.id, adminId));
       const admitted = await admits({
         account: `admin ${admin?.email}`,
-        address: request.ip,
+        request,
         password: body.current,
         passwordHash: admin?.passwordHash,
       });
