@@ -374,6 +374,7 @@ CREATE TABLE "pings" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"rev" integer NOT NULL,
+	"received_on" date NOT NULL,
 	CONSTRAINT "pings_trip_id_id_pk" PRIMARY KEY("trip_id","id")
 );
 --> statement-breakpoint
@@ -451,9 +452,10 @@ CREATE INDEX "passes_by_version" ON "passes" USING btree ("operator_id","version
 CREATE INDEX "receipts_by_ref" ON "receipts" USING btree ("operator_id","ref");--> statement-breakpoint
 CREATE INDEX "receipts_in_order" ON "receipts" USING btree ("operator_id","id");--> statement-breakpoint
 CREATE INDEX "receipts_unticketed" ON "receipts" USING btree ("operator_id","outcome") WHERE "receipts"."outcome" <> 'ticketed';--> statement-breakpoint
-CREATE INDEX "trips_by_day" ON "trips" USING btree ("operator_id","day","started_at");--> statement-breakpoint
+CREATE INDEX "trips_by_day" ON "trips" USING btree ("operator_id","day","started_at","id");--> statement-breakpoint
 CREATE INDEX "trips_open" ON "trips" USING btree ("operator_id","route_code","vehicle_no","id") WHERE "trips"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "audits_by_time" ON "audits" USING btree ("operator_id","at");--> statement-breakpoint
-CREATE INDEX "cash_ups_by_day" ON "cash_ups" USING btree ("operator_id","day","at");--> statement-breakpoint
+CREATE INDEX "audits_by_time" ON "audits" USING btree ("operator_id","at","id");--> statement-breakpoint
+CREATE INDEX "cash_ups_by_day" ON "cash_ups" USING btree ("operator_id","day","at","id");--> statement-breakpoint
 CREATE INDEX "expenses_by_trip" ON "expenses" USING btree ("trip_id");--> statement-breakpoint
-CREATE INDEX "inspections_by_trip" ON "inspections" USING btree ("trip_id");
+CREATE INDEX "inspections_by_trip" ON "inspections" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "pings_by_received_on" ON "pings" USING btree ("received_on");

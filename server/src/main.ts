@@ -4,10 +4,12 @@ import {createApp} from './app';
 import {sweepExpired} from './auth/sweep';
 import {runCommand} from './command';
 import {migrateDatabase} from './db/migrate';
+import type {Deps} from './deps';
 import {depsFrom, readEnvironment} from './environment';
 import type {Environment} from './environment';
 import {listen} from './http/listen';
 import {createLogger} from './logger';
+import {deleteExpiredPings} from './sync/pingRetention';
 
 const SWEEP_EVERY_MS = 3_600_000;
 const RESTART_AFTER_MS = 1000;
@@ -15,17 +17,23 @@ const RESTART_AFTER_MS = 1000;
 const stopSignal = (): Promise<unknown> =>
   new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
+const runSweep = async (deps: Deps): Promise<void> => {
+  try {
+    await sweepExpired(deps);
+    await deleteExpiredPings(deps);
+  } catch (err) {
+    deps.logger.warn({err}, 'A sweep failed');
+  }
+};
+
 const serve = async (env: Environment): Promise<void> => {
   const deps = depsFrom(env);
   const {db, logger} = deps;
   await migrateDatabase(db);
   const app = createApp(deps);
   const listener = await listen(env.PORT, env.HOST);
-  listener.server.on('request', app);
-  const sweeper = setInterval(
-    () => sweepExpired(deps).catch(err => logger.warn({err}, 'A sweep failed')),
-    SWEEP_EVERY_MS,
-  );
+  listener.mountApp(app);
+  const sweeper = setInterval(() => void runSweep(deps), SWEEP_EVERY_MS);
   const stopped = stopSignal();
   logger.info({port: listener.port}, 'Listening');
   if (!deps.mailer) {

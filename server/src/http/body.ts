@@ -23,6 +23,8 @@ export const createBodyReader = (
       read(request, response, (error?: Error & {status: number}) => {
         if (!error) {
           resolve(request.body ?? Buffer.alloc(0));
+          // The request outlives parsing, and must not retain the bytes.
+          request.body = undefined;
         } else if (error.status === 413) {
           reject(tooLarge());
         } else {

@@ -9,7 +9,7 @@ import {DEFAULT_MAX_BODY_BYTES, createBodyReader, parseJson} from './body';
 import {Streamed} from './streamed';
 import {validate, validateLarge} from './validate';
 
-const NO_BODY = Buffer.alloc(0);
+const NO_BODY: Promise<Buffer> = Promise.resolve(Buffer.alloc(0));
 
 export type Call<Definition extends Endpoint> = RequestOf<Definition> & {
   caller: CallerOf<Definition>;
@@ -43,17 +43,20 @@ export const handle = <Definition extends Endpoint>(
   return {
     endpoint,
     async serve(request, response, caller) {
-      const rawBody = body ? await readBody(request, response) : NO_BODY;
-      const validateBody =
-        rawBody.length > DEFAULT_MAX_BODY_BYTES ? validateLarge : validate;
-      const result = await answer({
-        params: params && validate(params, request.params),
-        query: query && validate(query, request.query),
-        body: body && validateBody(body, parseJson(rawBody)),
-        caller,
-        rawBody,
-        request,
-      } as unknown as Call<Definition>);
+      const reading = body ? readBody(request, response) : NO_BODY;
+      // A callback, so that `rawBody` can be collected while `answer` is pending.
+      const result = await reading.then(rawBody => {
+        const validateBody =
+          rawBody.length > DEFAULT_MAX_BODY_BYTES ? validateLarge : validate;
+        return answer({
+          params: params && validate(params, request.params),
+          query: query && validate(query, request.query),
+          body: body && validateBody(body, parseJson(rawBody)),
+          caller,
+          rawBody,
+          request,
+        } as unknown as Call<Definition>);
+      });
       if (result instanceof Streamed) {
         await result.send(response, endpoint.produces);
       } else {

@@ -49,7 +49,12 @@ export const trips = pgTable(
   },
   // No index holds a column that a sale changes, so a sale updates none.
   table => [
-    index('trips_by_day').on(table.operatorId, table.day, table.startedAt),
+    index('trips_by_day').on(
+      table.operatorId,
+      table.day,
+      table.startedAt,
+      table.id,
+    ),
     index('trips_open')
       .on(table.operatorId, table.routeCode, table.vehicleNo, table.id)
       .where(sql`${table.status} = 'open'`),

@@ -1,11 +1,13 @@
 import {LIMITS} from '@farestub/core/model';
 import {isPassingFailure, isUniqueViolation} from '../db/errors';
-import {HttpError} from '../http/errors';
+import {createBusyError} from '../http/errors';
 import type {Verdicts} from './merge';
 import type {StoreBatches} from './store';
 import type {Batch} from './types';
 
-const TRANSACTIONS_AT_ONCE = 3;
+// One transaction runs in PostgreSQL while the process prepares the other. More
+// would split the waiting batches into smaller groups, at a fixed cost for each.
+const MAX_CONCURRENT_TRANSACTIONS = 2;
 const BATCHES_A_TRANSACTION = 100;
 const TRIES = 3;
 export const MAX_WAITING_RECORDS = 50_000;
@@ -89,16 +91,11 @@ export const createIntake = (
         queue.length >= MAX_WAITING_BATCHES ||
         waitingRecords + batch.size > MAX_WAITING_RECORDS
       ) {
-        throw new HttpError(
-          503,
-          'unavailable',
-          'The server is busy. Try again shortly',
-          {retryAfterS: 5},
-        );
+        throw createBusyError();
       }
       queue.push({batch, resolve, reject});
       waitingRecords += batch.size;
-      if (running < TRANSACTIONS_AT_ONCE) {
+      if (running < MAX_CONCURRENT_TRANSACTIONS) {
         running++;
         setImmediate(drain);
       }

@@ -10,15 +10,19 @@ import {createStore} from './store';
 export const syncRoutes = ({db, clock}: Deps): Handler[] => {
   const takeIn = createIntake(createStore(db, reconcileBatch));
   return [
-    handle(sync, async ({caller, body}) => {
+    // Not async: a suspended function would retain `body` until the commit.
+    handle(sync, ({caller, body}) => {
       const {operatorId, deviceId, deviceKey, configVersion} = caller;
       const batch = checkBatch(
         body,
         {operatorId, deviceId, deviceKey},
         clock.now(),
       );
-      const {accepted, refused} = await takeIn(batch);
-      return {accepted, refused, configVersion};
+      return takeIn(batch).then(({accepted, refused}) => ({
+        accepted,
+        refused,
+        configVersion,
+      }));
     }),
   ];
 };

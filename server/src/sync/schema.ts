@@ -94,8 +94,13 @@ export const pings = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     rev: integer().notNull(),
+    /** The server's UTC day. Retention uses it, since a phone's clock may be wrong. */
+    receivedOn: date().notNull(),
   },
-  table => [primaryKey({columns: [table.tripId, table.id]})],
+  table => [
+    primaryKey({columns: [table.tripId, table.id]}),
+    index('pings_by_received_on').on(table.receivedOn),
+  ],
 );
 
 export const inspections = pgTable(
@@ -130,7 +135,14 @@ export const cashUps = pgTable(
     staffId: text().notNull(),
     staffName: text().notNull(),
   },
-  table => [index('cash_ups_by_day').on(table.operatorId, table.day, table.at)],
+  table => [
+    index('cash_ups_by_day').on(
+      table.operatorId,
+      table.day,
+      table.at,
+      table.id,
+    ),
+  ],
 );
 
 export const audits = pgTable(
@@ -143,7 +155,7 @@ export const audits = pgTable(
     staffName: text(),
     details: json().$type<AuditEntry['details']>().notNull(),
   },
-  table => [index('audits_by_time').on(table.operatorId, table.at)],
+  table => [index('audits_by_time').on(table.operatorId, table.at, table.id)],
 );
 
 export const walletAttempts = pgTable('wallet_attempts', {

@@ -65,7 +65,7 @@ export interface Statements {
       runs: SerialRun[],
     ): Promise<(Omit<Ticket, 'id'> & {deviceKey: number})[]>;
   };
-  savePings: BulkWrite<RecordOf['pings']>;
+  savePings: BulkWrite<typeof pings.$inferSelect>;
   saveTrips: BulkWrite<typeof trips.$inferSelect>;
 }
 

@@ -12,7 +12,7 @@ import type {Held} from './held';
 import {mergeBatch} from './merge';
 import type {Merged, Verdicts} from './merge';
 import {together} from './pipeline';
-import {inSyncTransaction} from './transaction';
+import {runSyncTransaction} from './transaction';
 import type {Batch, PaymentRecords} from './types';
 import {writeMerged} from './write';
 
@@ -68,17 +68,19 @@ export const createStore = (
 ): StoreBatches => {
   const findTariffs = cacheTariffs();
   return batches =>
-    inSyncTransaction(db, async (tx, statements) => {
+    runSyncTransaction(db, async ({tx, statements, pipeline}) => {
       const held = await lockAndRead(statements, batches);
       const all = batches.map(batch => mergeBatch(held, batch));
       const heard = all.map(merged => hear(held, merged));
       const fareFlags = await together(
         all.map(merged => checkFares(tx, statements, findTariffs, merged)),
       );
-      await together([
-        writeMerged(statements, all),
-        statements.saveDevices(heard.map(({device}) => device)),
-      ]);
+      await pipeline(() =>
+        together([
+          writeMerged(statements, all),
+          statements.saveDevices(heard.map(({device}) => device)),
+        ]),
+      );
       await raiseFlags(tx, [
         ...fareFlags.flat(),
         ...heard.flatMap(({flags}) => flags),

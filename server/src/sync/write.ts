@@ -1,10 +1,11 @@
 import {loadOf} from '@farestub/core/reports';
+import {localDay} from '@farestub/core/time';
 import {searchTextOf} from '../db/paging';
 import type {trips} from '../reports/schema';
 import {bySum, sumOf} from '../reports/sums';
 import {packBook} from './book';
 import type {ChangedBook, Merged} from './merge';
-import type {tripBooks} from './schema';
+import type {pings, tripBooks} from './schema';
 import {together} from './pipeline';
 import {KINDS_BY_ID} from './statements';
 import type {KindById, Owned, Statements} from './statements';
@@ -47,6 +48,12 @@ const tripRows = ({
         ),
       ];
 
+const toPingRows = ({added, batch}: Merged): (typeof pings.$inferSelect)[] =>
+  (added.pings ?? []).map(ping => ({
+    receivedOn: localDay(batch.receivedAtMs, 0),
+    ...ping,
+  }));
+
 /** At most two statements a table, in one round trip. */
 export const writeMerged = (
   statements: Statements,
@@ -66,7 +73,7 @@ export const writeMerged = (
     statements.books.insert(books.filter(({before}) => !before).map(bookRow)),
     statements.books.replace(books.filter(({before}) => before).map(bookRow)),
     statements.saveTrips(books.flatMap(tripRows)),
-    statements.savePings(rowsOf('added', 'pings')),
+    statements.savePings(all.flatMap(toPingRows)),
     ...KINDS_BY_ID.flatMap(kind => [
       statements.records[kind].insert(rowsOf<KindById>('added', kind)),
       statements.records[kind].replace(rowsOf<KindById>('revised', kind)),
