@@ -1,6 +1,8 @@
 import type {RequestOf} from '@farestub/core/api/endpoint';
 import type {ExportName, exportCsv} from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
+import {daysOf} from '@farestub/core/time';
+import {inArray} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {
   AUDIT_COLUMNS,
@@ -18,6 +20,7 @@ import {
   inspectionListing,
 } from './records';
 import {readSales} from './sales';
+import {trips as tripsTable} from './schema';
 import {readChunks} from './slices';
 import type {Listing} from './slices';
 import {findTicketRuns, ticketChunks} from './tickets';
@@ -50,16 +53,29 @@ const whole = <Row extends {id: string}>(
 export const CSV_EXPORTS: Record<ExportName, Export> = {
   trips: whole(tripListing, TRIP_COLUMNS),
   'cash-ups': whole(cashUpListing, CASH_UP_COLUMNS),
-  inspections: whole(inspectionListing, INSPECTION_COLUMNS),
   audits: whole(auditListing, AUDIT_COLUMNS),
+
+  // No index orders inspections, so each chunk scans every trip of its period.
+  async *inspections(db, operatorId, filter) {
+    yield csvHeader(Object.keys(INSPECTION_COLUMNS));
+    for (const day of daysOf(filter)) {
+      const dayFilter = {...filter, from: day, to: day};
+      const listing = inspectionListing(db, operatorId, dayFilter);
+      for await (const rows of readChunks(listing)) {
+        yield linesOf(INSPECTION_COLUMNS, rows);
+      }
+    }
+  },
 
   async *tickets(db, operatorId, filter) {
     yield csvHeader(SALES_COLUMNS);
     for await (const trips of readChunks(tripListing(db, operatorId, filter))) {
       const runs = await findTicketRuns(
         db,
-        operatorId,
-        trips.map(({id}) => id),
+        inArray(
+          tripsTable.id,
+          trips.map(({id}) => id),
+        ),
       );
       for (const trip of trips) {
         const run = runs.find(({tripId}) => tripId === trip.id);

@@ -63,7 +63,14 @@ export const inspectionListing = (
   const matches = tripsIn(operatorId, filter);
   const {routeCode, routeName, vehicleNo, staffName} = trips;
   const {stageOrder} = inspections;
-  const stageName = sql<string>`coalesce(${itineraries.stages} -> (${stageOrder} - 1) ->> 'name', '#' || ${stageOrder})`;
+  // A subquery, unlike a join, reads itineraries only for the rows returned.
+  const storedStageName = db
+    .select({
+      name: sql`${itineraries.stages} -> (${stageOrder} - 1) ->> 'name'`,
+    })
+    .from(itineraries)
+    .where(eq(itineraries.id, inspections.tripId));
+  const stageName = sql<string>`coalesce(${storedStageName}, '#' || ${stageOrder})`;
   return {
     table: inspections,
     order: [inspections.at],
@@ -87,7 +94,6 @@ export const inspectionListing = (
         })
         .from(inspections)
         .innerJoin(trips, eq(trips.id, inspections.tripId))
-        .leftJoin(itineraries, eq(itineraries.id, trips.id))
         .where(and(matches, after))
         .orderBy(...orderBy)
         .limit(limit)

@@ -16,7 +16,10 @@ export interface Slice {
 /** Rows in order of time, which the portal reads by the page and an export reads whole. */
 export interface Listing<Row extends {id: string}> {
   table: PgTable & {id: PgColumn};
-  /** Columns of `table`. The id settles ties. */
+  /**
+   * Columns of `table`; the id breaks ties. Without an index that ends in these
+   * columns and the id, each chunk of an export may sort all remaining rows.
+   */
   order: PgColumn[];
   read(slice: Slice): PromiseLike<Row[]>;
   count(): PromiseLike<number>;

@@ -1,7 +1,7 @@
 import type {Page, PageQuery} from '@farestub/core/api/paging';
 import {ticketId, ticketSchema} from '@farestub/core/model';
 import type {Stop, Ticket} from '@farestub/core/model';
-import {and, between, eq, inArray} from 'drizzle-orm';
+import {and, between, eq} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {offsetOf} from '../db/paging';
@@ -26,10 +26,10 @@ export interface TicketRun {
   stages: Stop[] | null;
 }
 
+/** `tripCondition` must select only trips of the caller's operator. */
 export const findTicketRuns = (
   db: Queryable,
-  operatorId: string,
-  tripIds: string[],
+  tripCondition: SQL | undefined,
 ): Promise<TicketRun[]> =>
   db
     .select({
@@ -43,7 +43,7 @@ export const findTicketRuns = (
     .from(trips)
     .innerJoin(devices, onItsDevice)
     .leftJoin(itineraries, eq(itineraries.id, trips.id))
-    .where(and(eq(trips.operatorId, operatorId), inArray(trips.id, tripIds)));
+    .where(tripCondition);
 
 const isIn = ({tripId, deviceKey, first, last}: TicketRun): SQL | undefined =>
   and(
@@ -73,7 +73,8 @@ export const ticketPage = async (
   tripId: string,
   query: PageQuery,
 ): Promise<Page<Ticket>> => {
-  const run = found(await findTicketRuns(db, operatorId, [tripId]), 'trip');
+  const isOwnTrip = and(eq(trips.operatorId, operatorId), eq(trips.id, tripId));
+  const run = found(await findTicketRuns(db, isOwnTrip), 'trip');
   const [items, total] = await Promise.all([
     readTickets(db, run, {limit: query.pageSize, offset: offsetOf(query)}),
     db.$count(tickets, isIn(run)),
