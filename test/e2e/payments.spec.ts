@@ -128,7 +128,7 @@ test('payments set aside time out into Retry or cash, and late money is a refund
   await expect(phone.button(/Pay Cash/)).toBeDisabled();
   await phone.page.clock.fastForward(120_000);
   await phone.button('Waiting payments: 2').click();
-  await phone.button('Terminal → Harbor').click();
+  await phone.button(/^To Harbor/).click();
   await expect(phone.text('Payment not confirmed')).toBeVisible();
   await phone.button('Switch to cash').click();
   await phone.page.clock.fastForward(5_000);

@@ -122,3 +122,30 @@ test('Stop view counts each stage, and a jump to the last leads to End trip', as
   await phone.button('End trip').click();
   await expect(phone.heading('End trip')).toBeVisible();
 });
+
+test('the GPS offer names the stage number when the stop label is long', async ({
+  phone,
+}) => {
+  const stages = lineOfStops(6);
+  stages[4] = {...stages[4], name: 'Memorial Elementary School', lat: 14.505};
+  await phone.setUp({routes: [testRoute({stages})]});
+  await expect(phone.button('GPS off')).toBeVisible();
+  await arriveAt(phone, {lat: 14.505, lng: 121});
+  await expect(
+    phone.button('At stage 5? Memorial Elementary School'),
+  ).toBeVisible();
+});
+
+test('each destination is rendered once after the trip skips several stages', async ({
+  phone,
+}) => {
+  await phone.setUp({routes: [testRoute({stages: lineOfStops(89)})]});
+  await sell(phone, 'Harbor');
+  await phone.run(({services}) => services.trips.advanceTo(8));
+  await expect(destination(phone, 'Stop 9')).toContainText('₱13.00');
+  const tileTexts = await phone.screen
+    .getByRole('group', {name: 'Destinations'})
+    .getByRole('button')
+    .allTextContents();
+  expect(tileTexts).toEqual([...new Set(tileTexts)]);
+});

@@ -97,7 +97,9 @@ const Pill = ({payments}: {payments: WaitingPayment[]}): ReactNode => {
               <ListRow
                 key={payment.ref}
                 {...(isStuck(payment) ? STUCK : POLLING)}
-                title={words.ride(payment.sale)}
+                title={t('wallet.destination', {
+                  stop: words.getStopLabel(payment.sale.toOrder),
+                })}
                 subtitle={t(`wallet.phases.${phaseOf(payment)}`)}
                 value={words.money(payment.sale.total)}
                 onPress={() => open(payment)}

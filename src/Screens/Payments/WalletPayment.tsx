@@ -88,7 +88,7 @@ export const WalletPayment = ({
           adjustsFontSizeToFit>
           {sale && words.money(sale.total)}
         </Text>
-        <Text variant="label" color="muted" align="center" numberOfLines={1}>
+        <Text variant="label" color="muted" align="center" numberOfLines={2}>
           {sale && words.ride(sale)}
         </Text>
       </View>

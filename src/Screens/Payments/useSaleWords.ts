@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {stageName} from '@farestub/core/stages';
 import type {Ride} from '@farestub/core/stages';
 import {useAppSelector, useFormat} from '../../hooks';
-import {selectTariff} from '../../redux/ledgerSlice';
+import {selectJourney} from '../Ticketing/journey';
 
 interface SaleWords {
+  getStopLabel(order: number): string;
   money(amount: number): string;
   ride(ride: Ride): string;
 }
@@ -13,14 +13,17 @@ interface SaleWords {
 export const useSaleWords = (): SaleWords => {
   const {t} = useTranslation();
   const format = useFormat();
-  const tariff = useAppSelector(selectTariff);
-  const stages = tariff?.route.stages ?? [];
+  const journey = useAppSelector(selectJourney);
+  const getStopLabel = (order: number): string =>
+    journey?.stopAt(order).label ?? '';
   return {
-    money: amount => (tariff ? format.money(amount, tariff.currency) : ''),
+    getStopLabel,
+    money: amount =>
+      journey ? format.money(amount, journey.tariff.currency) : '',
     ride: ({fromOrder, toOrder}) =>
       t('wallet.ride', {
-        from: stageName(stages, fromOrder),
-        to: stageName(stages, toOrder),
+        from: getStopLabel(fromOrder),
+        to: getStopLabel(toOrder),
       }),
   };
 };

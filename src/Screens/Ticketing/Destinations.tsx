@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {adultFare} from '@farestub/core/fares';
 import {EmptyState, Text, Touchable} from '../../Components';
+import type {TextProps} from '../../Components/Text';
 import {RADIUS, SPACE} from '../../constant';
 import {
   themedStyles,
@@ -14,13 +15,21 @@ import {
   useHaptics,
   useLatest,
 } from '../../hooks';
-import {useListFromTop} from '../../hooks/useListFromTop';
 import {saleEntered} from '../../redux/saleSlice';
 import type {Journey, JourneyStop} from './journey';
+import {SHORT_LABEL_LENGTH} from './stopLabels';
 import {useBoardingOrder} from './useBoardingOrder';
 
 const HALF_GAP = 3;
-const LONG_FARE = 8;
+const MAX_LABEL_LINES = 4;
+
+/** Returns the largest text variant in which `fareText` fits beside the stage number. */
+const getFareVariant = (fareText: string): TextProps['variant'] => {
+  if (fareText.length <= 6) {
+    return 'subheading';
+  }
+  return fareText.length <= 7 ? 'label' : 'small';
+};
 
 export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
   const styles = useStyles();
@@ -33,7 +42,6 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
     () => journey.stopsAfter(fromOrder),
     [journey, fromOrder],
   );
-  const list = useListFromTop<JourneyStop>(fromOrder);
   const {route, currency} = journey.tariff;
   const choose = useLatest((toOrder: number) => {
     haptics.play('tap');
@@ -46,9 +54,12 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
       aria-label={t('ticketing.destinations')}
       style={styles.grid}>
       <FlashList
-        {...list}
+        // Remounting resets the scroll offset. It also avoids the duplicate
+        // cells that FlashList's recycler leaves when every index shifts.
+        key={fromOrder}
         data={stops}
         numColumns={3}
+        persistentScrollbar
         keyExtractor={stop => String(stop.order)}
         ListEmptyComponent={
           <EmptyState icon="flag-checkered" title={t('ticketing.lastStage')} />
@@ -81,7 +92,6 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
   const {order, name, label} = stop;
   const chosen = useAppSelector(state => state.sale.toOrder === order);
   const price = fare ?? t('refusals.fareNotSet');
-  const roomy = price.length <= LONG_FARE;
   const fareInk = fare === null ? 'warning' : 'primary';
   const state = {
     'aria-pressed': chosen,
@@ -97,13 +107,15 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
         variant="caption"
         weight="bold"
         color={chosen ? 'onPrimary' : 'text'}
-        numberOfLines={2}
-        style={styles.name}>
+        numberOfLines={MAX_LABEL_LINES}
+        style={
+          label.length > SHORT_LABEL_LENGTH ? styles.longName : styles.name
+        }>
         {label}
       </Text>
       <View style={styles.foot}>
         <Text
-          variant={roomy ? 'subheading' : 'small'}
+          variant={getFareVariant(price)}
           weight={fare === null ? 'semiBold' : 'extraBold'}
           color={chosen ? 'onPrimary' : fareInk}
           numberOfLines={fare === null ? 2 : 1}
@@ -139,6 +151,7 @@ const useStyles = themedStyles(colors => ({
   },
   chosen: {backgroundColor: colors.primary, borderColor: colors.primary},
   name: {lineHeight: 16},
+  longName: {fontSize: 12, lineHeight: 14},
   foot: {flexDirection: 'row', alignItems: 'baseline'},
   fare: {flex: 1},
 }));

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Badge, Touchable} from '../../Components';
 import {SIZE} from '../../constant';
 import {useAction, useAppSelector, useConfirm, useServices} from '../../hooks';
-import type {Journey} from './journey';
+import type {Journey, JourneyStop} from './journey';
 
 const LOOKS = {
   on: {tone: 'success', icon: 'crosshairs-gps'},
@@ -12,16 +12,23 @@ const LOOKS = {
   offer: {tone: 'warning', icon: 'map-marker-question'},
 } as const;
 
+/** A longer label can be truncated, so it follows the question mark instead of preceding it. */
+const MAX_INLINE_LABEL_LENGTH = 14;
+
 export const GpsBadge = ({journey}: {journey: Journey}): ReactNode => {
   const {t} = useTranslation();
   const {trips, ports} = useServices();
   const confirm = useConfirm();
   const {status, offeredOrder} = useAppSelector(state => state.gps);
   const signal = status === 'on' ? 'on' : 'off';
+  const formatOffer = ({order, label: name}: JourneyStop): string =>
+    name.length > MAX_INLINE_LABEL_LENGTH
+      ? t('ticketing.gps.offerByNumber', {order, name})
+      : t('ticketing.gps.offer', {name});
   const label =
     offeredOrder === null
       ? t(`ticketing.gps.${signal}`)
-      : t('ticketing.gps.offer', {name: journey.stopAt(offeredOrder).label});
+      : formatOffer(journey.stopAt(offeredOrder));
 
   const press = useAction(async () => {
     const advice = {

@@ -91,9 +91,22 @@ export const LastSale = ({journey}: {journey: Journey}): ReactNode => {
             {serials}
           </Text>
         </Row>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {[journey.stopAt(first.toOrder).label, ...party].join(' · ')}
-        </Text>
+        <Row gap={SPACE.tight}>
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={1}
+            style={styles.destination}>
+            {journey.stopAt(first.toOrder).label}
+          </Text>
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={1}
+            style={styles.quantities}>
+            {party.map(line => `· ${line}`).join(' ')}
+          </Text>
+        </Row>
       </Touchable>
       <StackedButton
         icon="cash-multiple"
@@ -163,5 +176,7 @@ const useStyles = themedStyles(colors => ({
     paddingLeft: SPACE.gap,
     paddingRight: SPACE.tight,
   },
+  destination: {flexShrink: 1},
+  quantities: {flexShrink: 0, maxWidth: '65%'},
   serials: {flexShrink: 1, marginLeft: 2},
 }));

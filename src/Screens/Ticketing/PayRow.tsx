@@ -102,6 +102,7 @@ const useStyles = themedStyles(colors => ({
   row: {flexDirection: 'row', gap: 6},
   other: {
     minWidth: 68,
+    maxWidth: 84,
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryTint,
   },

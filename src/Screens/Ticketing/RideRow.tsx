@@ -14,6 +14,7 @@ import {
   useServices,
 } from '../../hooks';
 import {saleEntered, selectHalfEntered} from '../../redux/saleSlice';
+import {StopLabel} from './StopLabel';
 import {StopSearch} from './StopSearch';
 import type {Journey, JourneyStop} from './journey';
 import {useBoardingOrder} from './useBoardingOrder';
@@ -50,13 +51,10 @@ export const RideRow = ({journey}: {journey: Journey}): ReactNode => {
           <Text variant="small" color="muted">
             {t('ticketing.from')}
           </Text>
-          <Text
-            variant="label"
-            weight="bold"
+          <StopLabel
+            label={from.label}
             color={elsewhere ? 'warning' : 'text'}
-            numberOfLines={1}>
-            {from.label}
-          </Text>
+          />
         </View>
         <Icon name="chevron-down" size={20} color="primary" />
       </Touchable>
@@ -68,16 +66,15 @@ export const RideRow = ({journey}: {journey: Journey}): ReactNode => {
           <Text variant="small" color="muted" align="right">
             {t('ticketing.to')}
           </Text>
-          <Text
-            variant="label"
-            weight="bold"
+          <StopLabel
+            label={
+              toOrder === null
+                ? t('ticketing.allStops')
+                : journey.stopAt(toOrder).label
+            }
             color="primary"
             align="right"
-            numberOfLines={1}>
-            {toOrder === null
-              ? t('ticketing.allStops')
-              : journey.stopAt(toOrder).label}
-          </Text>
+          />
         </View>
         <Icon name="magnify" color="primary" />
       </Touchable>

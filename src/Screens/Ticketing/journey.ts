@@ -3,7 +3,7 @@ import type {Tariff} from '@farestub/core/fares';
 import type {Trip} from '@farestub/core/model';
 import {inTravelOrder, stagesAhead} from '@farestub/core/stages';
 import {selectTariff, selectTrip} from '../../redux/ledgerSlice';
-import {stopLabels} from './stopLabels';
+import {createStopLabels} from './stopLabels';
 
 export interface JourneyStop {
   order: number;
@@ -24,7 +24,7 @@ export interface Journey {
 
 const selectStops = createSelector(selectTariff, (tariff): JourneyStop[] => {
   const stages = tariff?.route.stages ?? [];
-  const labels = stopLabels(stages.map(stage => stage.name));
+  const labels = createStopLabels(stages.map(stage => stage.name));
   return stages.map(({order, name}, index) => ({
     order,
     name,

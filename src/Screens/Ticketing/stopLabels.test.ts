@@ -1,33 +1,62 @@
-import {stopLabels} from './stopLabels';
+import {createStopLabels} from './stopLabels';
 
-test('short names, and long ones that share nothing, stay whole', () => {
-  const names = [
-    'Market, Imus',
-    'School, Imus',
-    'Saint Michael the Archangel Parish',
-  ];
-  expect(stopLabels(names)).toEqual(names);
+test('short names are unchanged', () => {
+  const names = ['Market, Imus', 'School, Imus'];
+  expect(createStopLabels(names)).toEqual(names);
 });
 
-test('an address keeps the part that its neighbours lack', () => {
+test('long names that are not addresses are unchanged', () => {
+  const names = [
+    'Southern Industrial Park Gate 1',
+    'Southern Industrial Park Gate 2',
+  ];
+  expect(createStopLabels(names)).toEqual(names);
+});
+
+test('a landmark loses its street and town', () => {
   expect(
-    stopLabels([
-      'General Luna National Highway / Acacia Street, San Roque',
-      'General Luna National Highway / Narra Street, San Roque',
-      'General Luna National Highway, Santa Cruz',
+    createStopLabels(['General Hospital, Acacia Street, San Roque']),
+  ).toEqual(['General Hospital']);
+});
+
+test('stops along one road are labelled by their cross street or landmark', () => {
+  expect(
+    createStopLabels([
+      'General Luna Highway / Acacia Street Intersection, San Roque',
+      'General Luna Highway cor. Narra Street, San Roque',
+      'General Luna Highway near Town Hall, San Roque',
+    ]),
+  ).toEqual(['Acacia Street', 'Narra Street', 'Town Hall']);
+});
+
+test('both streets are kept when they fit, with the cross street first', () => {
+  expect(
+    createStopLabels([
+      'Luna Road / Main Intersection, San Roque',
+      'Luna Road / Narra Intersection, San Roque',
+    ]),
+  ).toEqual(['Main / Luna Road', 'Narra / Luna Road']);
+});
+
+test('both streets are kept when each also names another stop', () => {
+  expect(
+    createStopLabels([
+      'General Luna Highway, San Roque',
+      'General Luna Highway / Acacia Boulevard, San Roque',
+      'Acacia Boulevard, San Roque',
     ]),
   ).toEqual([
-    'Acacia Street',
-    'Narra Street',
-    'Santa Cruz, General Luna National Highway',
+    'General Luna Highway',
+    'General Luna Highway / Acacia Boulevard',
+    'Acacia Boulevard',
   ]);
 });
 
-test('names that differ only at the end keep their end', () => {
+test('the town is kept when it alone distinguishes two stops', () => {
   expect(
-    stopLabels([
-      'Southern Industrial Park Gate 1',
-      'Southern Industrial Park Gate 2',
+    createStopLabels([
+      'Luna Highway, San Roque, Cavite',
+      'Luna Highway, Santa Cruz, Cavite',
     ]),
-  ).toEqual(['Southern …Park Gate 1', 'Southern …Park Gate 2']);
+  ).toEqual(['Luna Highway, San Roque', 'Luna Highway, Santa Cruz']);
 });

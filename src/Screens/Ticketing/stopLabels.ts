@@ -1,56 +1,71 @@
-/** About what two lines of a destination tile hold. */
-const FITS = 24;
+/** Approximate character capacity of two lines of a destination tile. */
+export const SHORT_LABEL_LENGTH = 24;
 
-const partsOf = (name: string): string[] =>
-  name.split(/\s*,\s+|\s+[/–-]\s+/).filter(part => part !== '');
+const SEGMENT_SEPARATOR = /\s+(?:[/–-]|near|cor\.?|corner)\s+/;
+const INTERSECTION_SUFFIX = /\s+intersection$/i;
 
-/** "A B C" opens with "A " and "A B ". */
-const openingsOf = (label: string): string[] =>
-  [...label.matchAll(/ +(?=\S)/g)].map(space =>
-    label.slice(0, space.index + space[0].length),
-  );
+interface StopAddress {
+  /** The streets and landmarks before the first comma. */
+  segments: string[];
+  /** The text between the first and second commas, usually a town. */
+  locality: string;
+}
 
-/** How many of the distinct `texts` have each piece. */
-const countPieces = (
-  texts: readonly string[],
-  piecesOf: (text: string) => string[],
-): ((piece: string) => number) => {
+const parseAddress = (name: string): StopAddress => {
+  const [location = '', locality = ''] = name.split(/\s*,(?:\s+|$)/);
+  const segments = location.split(SEGMENT_SEPARATOR);
+  return {
+    segments:
+      segments.length > 1
+        ? segments.map(segment => segment.replace(INTERSECTION_SUFFIX, ''))
+        : segments,
+    locality,
+  };
+};
+
+const countOccurrences = (values: string[]): Map<string, number> => {
   const counts = new Map<string, number>();
-  for (const piece of [...new Set(texts)].flatMap(piecesOf)) {
-    counts.set(piece, (counts.get(piece) ?? 0) + 1);
+  for (const value of values) {
+    counts.set(value, (counts.get(value) ?? 0) + 1);
   }
-  return piece => counts.get(piece) ?? 0;
+  return counts;
+};
+
+/** Puts the least frequent segment first, and drops the others if it is unique and they do not fit. */
+const formatLocation = (
+  segments: string[],
+  segmentCounts: Map<string, number>,
+): string => {
+  const getCount = (segment: string): number => segmentCounts.get(segment) ?? 0;
+  const sorted = [...segments].sort((a, b) => getCount(a) - getCount(b));
+  const [leastFrequent = ''] = sorted;
+  const joined = sorted.join(' / ');
+  return joined.length > SHORT_LABEL_LENGTH && getCount(leastFrequent) === 1
+    ? leastFrequent
+    : joined;
 };
 
 /**
- * A route's stop names for small places. A long name is often an address that
- * begins as its neighbours do, so it keeps only what sets it apart.
+ * Returns a short label for each of a route's stop `names`. A long name is
+ * usually an address that shares its street and town with adjacent stops, so
+ * its label starts with the segment that distinguishes it.
  */
-export const stopLabels = (names: readonly string[]): string[] => {
-  const namesWith = countPieces(names, partsOf);
-  const keyParts = names.map(name => {
-    const parts = partsOf(name);
-    const rarest = Math.min(...parts.map(namesWith));
-    return parts.find(part => namesWith(part) === rarest) ?? name;
-  });
-  const keyPartsWith = countPieces(keyParts, openingsOf);
+export const createStopLabels = (names: readonly string[]): string[] => {
+  const addresses = [...new Set(names)].map(parseAddress);
+  const segmentCounts = countOccurrences(
+    addresses.flatMap(({segments}) => segments),
+  );
+  const locationCounts = countOccurrences(
+    addresses.map(({segments}) => formatLocation(segments, segmentCounts)),
+  );
 
-  return names.map((name, index) => {
-    const part = keyParts[index] ?? name;
-    const [place = name] = name.split(', ');
-    if (name.length <= FITS) {
+  return names.map(name => {
+    if (name.length <= SHORT_LABEL_LENGTH) {
       return name;
     }
-    // A town alone does not say where in it.
-    if (!place.includes(part)) {
-      return `${part}, ${place}`;
-    }
-    const shared = openingsOf(part).filter(start => keyPartsWith(start) > 1);
-    const longest = shared[shared.length - 1] ?? '';
-    if (part.length <= FITS || longest.length < FITS / 2) {
-      return part;
-    }
-    const cut = shared.find(start => part.length - start.length <= FITS / 2);
-    return `${part.split(/[ -]/)[0]} …${part.slice((cut ?? longest).length)}`;
+    const {segments, locality} = parseAddress(name);
+    const location = formatLocation(segments, segmentCounts);
+    const isAmbiguous = locationCounts.get(location) !== 1;
+    return isAmbiguous && locality ? `${location}, ${locality}` : location;
   });
 };

@@ -16,7 +16,7 @@ import {
 import {useAppSelector, useFormat, useLoader, useServices} from '../../hooks';
 import {useListFromTop} from '../../hooks/useListFromTop';
 import type {ScreenProps} from '../../Navigations/types';
-import {stopLabels} from '../Ticketing/stopLabels';
+import {createStopLabels} from '../Ticketing/stopLabels';
 import {TicketRow} from './TicketRow';
 import {TicketSheet} from './TicketSheet';
 import {FILTERS, MARKS, findTickets} from './ticketSearch';
@@ -41,7 +41,7 @@ export const Tickets = ({route}: ScreenProps<'Tickets'>): ReactNode => {
   const figures = data?.book.figures;
   const shortStages = useMemo(
     () =>
-      stopLabels(data?.stages.map(({name}) => name) ?? []).map(name => ({
+      createStopLabels(data?.stages.map(({name}) => name) ?? []).map(name => ({
         name,
       })),
     [data?.stages],
