@@ -26,12 +26,27 @@ const PAGES = {
     '/audit',
   ],
   'company pages': ['/people', '/devices', '/payments', '/api-keys'],
+  'network pages': [
+    '/routes',
+    '/routes/new',
+    '/routes/route-1',
+    '/routes/grid',
+    '/import',
+    '/passes',
+  ],
+  'settings pages': [
+    '/settings',
+    '/settings/ticket',
+    '/settings/expenses',
+    '/settings/groups',
+    '/settings/operator',
+  ],
 };
 
 /** Tabs through the page. Resolves to the controls that focus never reached. */
 const missedByTab = async (page: Page) => {
   const controls = page.locator(
-    'main :is(a, button, select, input:not([type=radio]), :checked:not(option)):not(:disabled)',
+    'main :is(a, button, select, textarea, input:not([type=radio], [type=file]), :checked:not(option)):not(:disabled)',
   );
   const visible = controls.filter({visible: true});
   await page.locator('main').evaluate(main => {
@@ -59,6 +74,14 @@ for (const [name, paths] of Object.entries(PAGES)) {
     const {phone, trip} = await sendMorning(fleet, LONG_STOPS);
     await phone.send({tickets: [phone.ticket(trip, 9, {amount: 100})]});
     await fleet.publish(testRoute({stages: LONG_STOPS}));
+    await fleet.publish(
+      testRoute({
+        id: 'grid',
+        code: 'G1',
+        fareMode: 'matrix',
+        stages: LONG_STOPS,
+      }),
+    );
     await fleet.asAdmin(createBooking, {
       body: {
         routeId: trip.routeId,
