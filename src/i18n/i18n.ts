@@ -2,12 +2,12 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import type {i18n as I18n} from 'i18next';
-import type {Strings} from './en';
+import type en from './en.json';
 import {DEFAULT_LANGUAGE, LANGUAGES} from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: Strings};
+    resources: {translation: typeof en};
   }
 }
 
@@ -16,14 +16,12 @@ export const createI18n = (language: string): I18n => {
   void i18n.init({
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
-    resources: {},
+    // `resources` is held by reference, whereas `addResourceBundle` deep-copies.
+    resources: Object.fromEntries(
+      LANGUAGES.map(({code, translation}) => [code, {translation}]),
+    ),
     initAsync: false,
     interpolation: {escapeValue: false},
   });
-  for (const {code, strings} of LANGUAGES) {
-    strings.forEach(part =>
-      i18n.addResourceBundle(code, 'translation', part, true),
-    );
-  }
   return i18n;
 };

@@ -1,16 +1,17 @@
-import {english} from './en';
+import type {ResourceKey} from 'i18next';
+import en from './en.json';
 
 export interface Language {
   code: string;
   /** As its own speakers write it. */
   name: string;
-  strings: object[];
+  translation: ResourceKey;
 }
 
 export const DEFAULT_LANGUAGE = 'en';
 
 export const LANGUAGES: Language[] = [
-  {code: 'en', name: 'English', strings: english},
+  {code: 'en', name: 'English', translation: en},
 ];
 
 /** The first of these BCP 47 tags that the app speaks. */
