@@ -1,10 +1,9 @@
 import type {TripFilter} from '@farestub/core/api/reports';
-import {Button, Group} from '@mantine/core';
-import {IconX} from '@tabler/icons-react';
+import {Group} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {Lookup, PeriodPicker} from '../../components';
 import {usePeriod, useUrlParams} from '../../hooks';
-import {vehicleOf} from '../labels';
+import {VehiclePicker} from './VehiclePicker';
 
 /** The trips that the address asks for. */
 export const useTripFilter = (): TripFilter => {
@@ -32,12 +31,13 @@ const LOOKUPS = [
 
 interface Props {
   /** What can be chosen besides the period. */
-  by?: (typeof LOOKUPS)[number]['of'][];
+  by?: ((typeof LOOKUPS)[number]['of'] | 'vehicle')[];
 }
 
-export const TripFilters = ({by = ['route', 'staff']}: Props): ReactNode => {
+export const TripFilters = ({
+  by = ['route', 'staff', 'vehicle'],
+}: Props): ReactNode => {
   const [params, setParams] = useUrlParams();
-  const {vehicleNo} = params;
   return (
     <Group gap="xs">
       <PeriodPicker />
@@ -62,14 +62,11 @@ export const TripFilters = ({by = ['route', 'staff']}: Props): ReactNode => {
           />
         ),
       )}
-      {vehicleNo !== undefined && (
-        <Button
-          variant="light"
-          aria-label={`${vehicleOf({vehicleNo})}: show all vehicles`}
-          rightSection={<IconX size={16} aria-hidden />}
-          onClick={() => setParams({vehicleNo: null})}>
-          {vehicleOf({vehicleNo})}
-        </Button>
+      {by.includes('vehicle') && (
+        <VehiclePicker
+          value={params.vehicleNo ?? null}
+          onChange={vehicleNo => setParams({vehicleNo})}
+        />
       )}
     </Group>
   );
