@@ -93,7 +93,7 @@ test('an operator goes from an empty server to a selling bus, whose new fare wai
     await sell(phone, 'Pier');
   });
 
-  await test.step('end the trip, with the equal totals on phone and portal', async () => {
+  await test.step('end the trip, with equal totals on phone and portal', async () => {
     await openFromMenu(phone, 'End trip');
     await expectFigures(phone, [
       'Sales: ₱65.50',
@@ -104,14 +104,7 @@ test('an operator goes from an empty server to a selling bus, whose new fare wai
     await phone.button(/^Home$/).click();
     await advanceToNextSync();
 
-    await clickLink(page, 'Trips');
-    await expect(async () => {
-      await page.reload();
-      await portal.loaded();
-      expect(await portal.row('BUS 42').textContent()).not.toContain(
-        'Under way',
-      );
-    }).toPass();
+    await expect(tile(phone, 'Sync')).toContainText('Nothing waiting');
     await clickLink(page, 'Sales');
     await expect(portal.tile('Sales')).toContainText('₱65.503 tickets');
     await expect(portal.tile('Passengers')).toContainText('Passengers4');

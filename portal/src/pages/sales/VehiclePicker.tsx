@@ -8,6 +8,9 @@ import {useRead} from '../../api';
 import {usePeriod} from '../../hooks';
 import {vehicleOf} from '../labels';
 
+/** Mantine's Select treats `''` as no selection, so option values carry a prefix. */
+const OPTION_PREFIX = 'vehicle:';
+
 interface Props {
   /** `null` selects all vehicles; `''` selects trips without a vehicle number. */
   value: string | null;
@@ -59,11 +62,11 @@ export const VehiclePicker = ({value, onChange}: Props): ReactNode => {
       maw="17rem"
       maxLength={LIMITS.codeLength}
       data={[...vehicleNumbers].map(vehicleNo => ({
-        value: vehicleNo,
+        value: OPTION_PREFIX + vehicleNo,
         label: vehicleOf({vehicleNo}),
       }))}
-      value={value}
-      onChange={onChange}
+      value={value === null ? null : OPTION_PREFIX + value}
+      onChange={option => onChange(option?.slice(OPTION_PREFIX.length) ?? null)}
       onSearchChange={setSearch}
       onDropdownOpen={() => setHasOpened(true)}
       clearButtonProps={{
