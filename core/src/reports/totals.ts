@@ -131,12 +131,15 @@ export const countTicket = (
   byPayment[payment] = add(byPayment[payment]);
   const byType = {...totals.byType};
   byType[type] = add(byType[type]);
+  // Spreading `totals` here would double the server's time to count a ticket.
   return {
-    ...totals,
     sales: add(totals.sales),
     passengers: totals.passengers + passengersOf(ticket) * times,
     byPayment,
     byType,
+    expenses: totals.expenses,
+    byExpenseType: totals.byExpenseType,
+    voids: totals.voids,
     duplicates,
     unprinted: totals.unprinted + (ticket.printed ? 0 : times),
     mistakes: totals.mistakes + (ticket.mistake === null ? 0 : times),

@@ -28,6 +28,23 @@ test('a transaction holds no more records than one full batch', async () => {
   expect(transactions).toEqual(['ab', 'c']);
 });
 
+test.each([
+  {batchSize: 1, expectedCount: 2},
+  {batchSize: 500, expectedCount: 3},
+])(
+  'batches of $batchSize records run in $expectedCount concurrent transactions',
+  async ({batchSize, expectedCount}) => {
+    const {transactions, takeIn} = intakeWith(
+      () => new Promise(() => undefined),
+    );
+    for (const deviceId of 'abcdefgh') {
+      takeIn(batchFrom(deviceId, batchSize));
+      await new Promise(setImmediate);
+    }
+    expect(transactions).toHaveLength(expectedCount);
+  },
+);
+
 test('a batch that fails its transaction fails no other', async () => {
   const {takeIn} = intakeWith(
     names => names.includes('b') && Promise.reject(new Error('Broken')),

@@ -8,6 +8,8 @@ import type {Batch} from './types';
 // One transaction runs in PostgreSQL while the process prepares the other. More
 // would split the waiting batches into smaller groups, at a fixed cost for each.
 const MAX_CONCURRENT_TRANSACTIONS = 2;
+// Applies while the waiting records fill a transaction, so no group gets smaller.
+const MAX_CONCURRENT_FULL_TRANSACTIONS = 3;
 const BATCHES_A_TRANSACTION = 100;
 const TRIES = 3;
 export const MAX_WAITING_RECORDS = 50_000;
@@ -95,7 +97,11 @@ export const createIntake = (
       }
       queue.push({batch, resolve, reject});
       waitingRecords += batch.size;
-      if (running < MAX_CONCURRENT_TRANSACTIONS) {
+      const maxTransactions =
+        waitingRecords >= LIMITS.recordsPerBatch
+          ? MAX_CONCURRENT_FULL_TRANSACTIONS
+          : MAX_CONCURRENT_TRANSACTIONS;
+      if (running < maxTransactions) {
         running++;
         setImmediate(drain);
       }
