@@ -14,6 +14,7 @@ const currencyIn = (localeTag: string): string | null => {
 export interface Requests {
   haptics: string[];
   settingsOpened: number;
+  isScreenKeptOn: boolean;
   /** The foreground service's notification, while it runs. */
   notice: {title: string; text: string} | null;
 }
@@ -29,7 +30,12 @@ export interface BrowserStandIns {
 const secretKey = (name: string): string => `secret:${name}`;
 
 export const createBrowserStandIns = (): BrowserStandIns => {
-  const requests: Requests = {haptics: [], settingsOpened: 0, notice: null};
+  const requests: Requests = {
+    haptics: [],
+    settingsOpened: 0,
+    isScreenKeptOn: false,
+    notice: null,
+  };
   // Under a POSIX locale Chromium reports `en-US@posix`, which Intl refuses.
   const localeTag = navigator.language.replace(/@.*/, '');
   return {
@@ -46,6 +52,10 @@ export const createBrowserStandIns = (): BrowserStandIns => {
         model: 'Browser preview',
         appVersion: version,
         openSettings: async () => void requests.settingsOpened++,
+        keepScreenOn() {
+          requests.isScreenKeptOn = true;
+          return () => void (requests.isScreenKeptOn = false);
+        },
       },
       locale: {
         tags: () => [localeTag],

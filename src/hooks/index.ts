@@ -6,6 +6,7 @@ export * from './useBackButton';
 export * from './useConfirm';
 export * from './useFormat';
 export * from './useInView';
+export * from './useKeepScreenOn';
 export * from './useLatest';
 export * from './useLeaveGuard';
 export * from './useLoader';

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {Linking} from 'react-native';
 import {getModel, getUniqueId, getVersion} from 'react-native-device-info';
 import type {DevicePort} from '../service/ports';
@@ -7,4 +11,8 @@ export const createDevice = (): DevicePort => ({
   model: getModel(),
   appVersion: getVersion(),
   openSettings: () => Linking.openSettings(),
+  keepScreenOn() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
 });

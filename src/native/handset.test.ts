@@ -16,6 +16,13 @@ test('device: names the phone and opens its settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('device: keeps the screen on until cancelled', () => {
+  const cancel = createDevice().keepScreenOn();
+  expect(handset.isScreenKeptOn).toBe(true);
+  cancel();
+  expect(handset.isScreenKeptOn).toBe(false);
+});
+
 test('locale: gives tags, number marks and the first currency', () => {
   const locale = createLocale();
   expect(locale.tags()).toEqual(['fil-PH', 'en-PH']);

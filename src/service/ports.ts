@@ -56,6 +56,8 @@ export interface DevicePort {
   appVersion: string;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Suspends the display timeout until cancelled. Calls do not nest. */
+  keepScreenOn(): Cancel;
 }
 
 export interface LocalePort {

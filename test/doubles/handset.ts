@@ -5,6 +5,7 @@ export const handset = freshState(() => ({
   tags: ['fil-PH', 'en-PH'],
   vibrations: [],
   vibratorBroken: false,
+  isScreenKeptOn: false,
 }));
 
 /** What the build's .env held. */
@@ -18,6 +19,11 @@ installNativeModule('RNDeviceInfo', {
   model: 'SM-A055F',
   appVersion: '1.2.3',
   getUniqueId: async () => 'dd96dec43fb81c97',
+});
+
+installNativeModule('ReactNativeKCKeepAwake', {
+  activate: () => void (handset.isScreenKeptOn = true),
+  deactivate: () => void (handset.isScreenKeptOn = false),
 });
 
 installNativeModule('RNLocalize', {

@@ -78,6 +78,7 @@ export const createTestPhone = ({
       model: 'Test phone',
       appVersion: '1.0.0',
       openSettings: async () => undefined,
+      keepScreenOn: () => () => undefined,
     },
     locale: {
       tags: () => [localeTag],

@@ -7,7 +7,7 @@ import {Icon, Text} from '../../Components';
 import type {IconName} from '../../Components';
 import {FIXED, RADIUS, SIZE, SPACE, TONES} from '../../constant';
 import type {Tone} from '../../constant';
-import {themedStyles, useTheme} from '../../hooks';
+import {themedStyles, useKeepScreenOn, useTheme} from '../../hooks';
 import type {Progress, WaitingPayment} from '../../redux/walletSlice';
 import {Countdown} from './Countdown';
 
@@ -36,6 +36,7 @@ export const PaymentCode = ({qr, progress}: Props): ReactNode => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
+  useKeepScreenOn();
   const side = Math.min(
     width - 2 * SPACE.gutter,
     Math.max(SMALLEST, height - SURROUNDINGS),

@@ -5,7 +5,13 @@ import {AppState, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {EmptyState, IconButton, Text} from '../../Components';
 import {FIXED, RADIUS, SPACE} from '../../constant';
-import {themedStyles, useAction, useInView, useServices} from '../../hooks';
+import {
+  themedStyles,
+  useAction,
+  useInView,
+  useKeepScreenOn,
+  useServices,
+} from '../../hooks';
 import type {Permission} from '../../service/ports';
 
 const CORNERS =
@@ -42,6 +48,7 @@ export const Viewfinder = ({
   const [failed, setFailed] = useState(false);
   const onUnavailable = useCallback(() => setFailed(true), []);
   const openSettings = useAction(() => device.openSettings());
+  useKeepScreenOn();
 
   if (permission === 'denied') {
     return (
