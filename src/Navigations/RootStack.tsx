@@ -1,5 +1,6 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import type {ComponentType, ReactNode} from 'react';
+import {SPACE} from '../constant';
 import {useAppSelector} from '../hooks';
 import type {RootState} from '../redux/store';
 import {FirstRun, SignIn} from '../Screens/Access/screens';
@@ -25,7 +26,12 @@ export const RootStack = (): ReactNode => {
   return (
     <Stack.Navigator
       screenLayout={pausedOutOfView}
-      screenOptions={{headerShown: false, cardStyle: {flex: 1}}}>
+      screenOptions={{
+        headerShown: false,
+        cardStyle: {flex: 1},
+        // The iOS back gesture's default of 50 dp overlaps the thumb of SwipeToConfirm.
+        gestureResponseDistance: SPACE.gutter,
+      }}>
       {Object.entries({[root]: ROOTS[root], ...screens}).map(
         ([name, component]) => (
           <Stack.Screen
