@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {themedStyles} from '../hooks/useTheme';
 
 /**
@@ -8,7 +9,8 @@ import {themedStyles} from '../hooks/useTheme';
  */
 export const AboveKeyboard = ({children}: {children: ReactNode}): ReactNode => (
   <KeyboardAvoidingView behavior="padding" style={useStyles().page}>
-    {children}
+    {/* Measures the insets again: above the keyboard, the bottom inset is 0. */}
+    <SafeAreaProvider>{children}</SafeAreaProvider>
   </KeyboardAvoidingView>
 );
 

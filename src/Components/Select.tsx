@@ -108,6 +108,7 @@ export const Select = <Value extends OptionValue>({
 
 const useStyles = themedStyles(colors => ({
   items: {color: colors.text, backgroundColor: colors.card},
-  unseen: {opacity: 0, width: '100%'},
+  // TalkBack skips a view whose opacity is 0.
+  unseen: {opacity: 0.01, width: '100%'},
   placeholder: {color: colors.muted},
 }));

@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Digits of one width, so that figures line up and hold still. */
   tabular?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export const Text = ({
@@ -25,6 +26,8 @@ export const Text = ({
 }: TextProps): ReactNode => (
   <NativeText
     maxFontSizeMultiplier={MAX_FONT_SCALE}
+    // Unlike View, the native Text ignores `aria-live`.
+    accessibilityLiveRegion={props['aria-live']}
     {...props}
     style={[
       variants[variant],
@@ -33,6 +36,7 @@ export const Text = ({
       align && styles[align],
       tabular && styles.tabular,
       style,
+      props.adjustsFontSizeToFit && styles.autoSized,
     ]}
   />
 );
@@ -67,6 +71,9 @@ const styles = StyleSheet.create({
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},
   tabular: {fontVariant: ['tabular-nums']},
+  // A fixed `lineHeight` does not shrink with the font. In a frame one pixel
+  // shorter than it no size fits, and the text is drawn at the 4 dp minimum.
+  autoSized: {lineHeight: undefined, includeFontPadding: false},
 });
 
 const useInks = themedStyles(colors =>

@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform, Text, View} from 'react-native';
+import type {TextStyle} from 'react-native';
 import type {PrintTemplate} from '@farestub/core/model';
 import {columnsOf, layOut} from '@farestub/core/printing';
 import type {PrinterKind} from '@farestub/core/printing';
@@ -17,6 +18,12 @@ interface Props {
 
 /** A monospace letter's width for its size, with a little to spare. */
 const LETTER_WIDTH = 0.61;
+
+/** Android and iOS clip glyphs that are taller than `lineHeight`. */
+const getSizeStyle = (fontSize: number): TextStyle => ({
+  fontSize,
+  lineHeight: fontSize * 1.35,
+});
 
 /** A sample slip, laid out as the printer will get it. */
 export const SlipPreview = ({control, printer}: Props): ReactNode => {
@@ -42,7 +49,7 @@ export const SlipPreview = ({control, printer}: Props): ReactNode => {
                 allowFontScaling={false}
                 style={[
                   styles.line,
-                  {fontSize: style === 'large' ? size * 2 : size},
+                  getSizeStyle(style === 'large' ? size * 2 : size),
                   style !== 'plain' && styles.bold,
                   centered && styles.centered,
                 ]}>
