@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {BrandMark, Text} from '../../Components';
-import {BRAND} from '../../constant';
+import {themedStyles} from '../../hooks';
 
 const MARK_SIZE = 115;
 
-/** Takes over from the system's launch screen, with the mark in the same place. */
+/** Takes over from the system's launch screen, with the same colours and mark position. */
 export const Splash = (): ReactNode => {
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <View
@@ -15,26 +16,24 @@ export const Splash = (): ReactNode => {
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.page}>
-      <StatusBar barStyle="light-content" />
-      <BrandMark size={MARK_SIZE} fill={BRAND.white} />
-      <Text variant="display" style={styles.name}>
+      <BrandMark size={MARK_SIZE} />
+      <Text variant="display" color="primary" style={styles.name}>
         {t('common.appName')}
       </Text>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   page: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: BRAND.navy,
+    backgroundColor: colors.page,
   },
   name: {
     position: 'absolute',
     top: '50%',
     marginTop: MARK_SIZE / 2,
-    color: BRAND.white,
   },
-});
+}));
