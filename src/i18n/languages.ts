@@ -1,5 +1,7 @@
 import type {ResourceKey} from 'i18next';
 import en from './en.json';
+import es from './es.json';
+import fil from './fil.json';
 
 export interface Language {
   code: string;
@@ -12,6 +14,8 @@ export const DEFAULT_LANGUAGE = 'en';
 
 export const LANGUAGES: Language[] = [
   {code: 'en', name: 'English', translation: en},
+  {code: 'es', name: 'Español', translation: es},
+  {code: 'fil', name: 'Filipino', translation: fil},
 ];
 
 /** The first of these BCP 47 tags that the app speaks. */
