@@ -59,11 +59,14 @@ export const unitFare = (
   if (!rule) {
     return type === 'adult' || type === 'child' ? adult : null;
   }
-  const step = pricing.roundingStep ?? wholeUnit(pricing.currency);
   const share = ruleHundredths(adult, rule);
   if (type === 'luggage') {
-    return rule.valueKind === 'flat' ? rule.value : roundHalfUp(share, step);
+    // The default step of one whole unit would round 25% of 1.50 to 0.
+    return rule.valueKind === 'flat'
+      ? rule.value
+      : roundHalfUp(share, pricing.roundingStep ?? 1);
   }
+  const step = pricing.roundingStep ?? wholeUnit(pricing.currency);
   const discounted = Math.max(0, adult * 100 - share);
   // A concession rounds down, so that a discount set by law is never short.
   return type === 'concession'

@@ -92,7 +92,7 @@ export const FareRules = ({saved}: PartProps): ReactNode => {
             ))}
             <SettingRow
               title="Rounding"
-              hint="Child and luggage fares go to the nearest multiple of this. A concession rounds down, so that a discount set by law is never short.">
+              hint="Child fares go to the nearest multiple of this, and so does a luggage percentage once you set it. A concession rounds down, so that a discount set by law is never short.">
               <AmountInput
                 aria-label="Round to"
                 w={FIELD_WIDTH}
