@@ -49,6 +49,20 @@ const cashFigures = (shift: Shift, {totals}: SalesReport): CashFigures => {
   };
 };
 
+/** Merges consecutive serial ranges. Another conductor's trip leaves a gap: "#1-10, #21-30". */
+const formatSerialRanges = (shift: Shift): string => {
+  const ranges: {first: number; last: number}[] = [];
+  for (const {first, last} of shift.flatMap(({serials}) => serials ?? [])) {
+    const previous = ranges[ranges.length - 1];
+    if (previous?.last === first - 1) {
+      previous.last = last;
+    } else {
+      ranges.push({first, last});
+    }
+  }
+  return ranges.map(({first, last}) => serialSpan(first, last)).join(', ');
+};
+
 const countSection = (
   {count, outdated}: Pick<CashUpReport, 'count' | 'outdated'>,
   wording: Wording,
@@ -84,7 +98,7 @@ const waybill = (
   wording: Wording,
 ): ReportSheet => {
   const {figures, totals, trips, currency} = report;
-  const {firstSerial, lastSerial} = figures;
+  const serialRanges = formatSerialRanges(trips);
   const {t, number, day} = wording;
   const row = fixedRows(wording);
   const money = (amount: number): string => wording.amount(amount, currency);
@@ -101,9 +115,7 @@ const waybill = (
         note: report.tripOpen ? t('sheet.oneStillOpen') : undefined,
       }),
       row('tickets', number(totals.sales.tickets)),
-      firstSerial !== null &&
-        lastSerial !== null &&
-        row('serials', serialSpan(firstSerial, lastSerial)),
+      serialRanges !== '' && row('serials', serialRanges),
       ewallet.tickets > 0 && row('walletSales', money(ewallet.amount)),
     ]),
     sectionOf('summary', t('paymentMethods.cash'), [

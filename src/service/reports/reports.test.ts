@@ -159,6 +159,15 @@ test('trips and the audit trail come in pages, newest first', async () => {
   });
 });
 
+test("deleting a route does not change its closed trip's report", async () => {
+  const {phone, app} = await readyPhone({trip: null, printer: null});
+  const trip = await runTrip(app, 2);
+  const expected = await app.reports.trip(trip.id);
+  await app.editing.deleteRoute(trip.routeId);
+  const relaunched = await phone.launch();
+  expect(await relaunched.reports.trip(trip.id)).toEqual(expected);
+});
+
 describe('cash-up', () => {
   test('prints as a waybill', async () => {
     const {phone, app} = await readyPhone();
@@ -221,6 +230,19 @@ describe('cash-up', () => {
       'Times counted': '2',
       Over: '₱1.00',
     });
+  });
+
+  test("omits the serials of another conductor's trip", async () => {
+    const {app} = await readyPhone({trip: null});
+    for (const staffName of ['Ana', 'Ana', 'Ben', 'Ana']) {
+      await app.session.signInByName(staffName);
+      await runTrip(app, 1);
+    }
+    const cashUps = await app.reports.cashUps(DAY);
+    expect(cashUps.map(cashUp => shownIn(cashUp, 'facts').Serials)).toEqual([
+      '#1-2, #4',
+      '#3',
+    ]);
   });
 
   test('goes only to the operator whose trips it covers', async () => {
