@@ -154,3 +154,21 @@ test('a clock set back is recorded, revives no pass and blocks no sale', async (
   expect(app.ledger.view().clockBehind).toBe(false);
   expect(await app.selling.checkPass('OLD')).toMatchObject({number: 'OLD'});
 });
+
+test('a pass that expired since the last sale stays expired after the clock is set back', async () => {
+  const {phone, app} = await readyPhone({passes: [pass({number: 'M1'})]});
+  phone.clock.jump(DAY_MS);
+  await refused(app.selling.checkPass('M1'), 'passExpired');
+  phone.clock.jump(-DAY_MS);
+  const relaunched = await phone.launch();
+  await refused(relaunched.selling.checkPass('M1'), 'passExpired');
+});
+
+test('a pass used on one trip is accepted on the next', async () => {
+  const {app} = await readyPhone({passes: [pass({number: 'M1'})]});
+  await app.selling.sellForCash(draftOf(1, 2, {}, ['M1']));
+  await app.trips.start(await app.trips.end());
+  expect(
+    await app.selling.sellForCash(draftOf(1, 2, {}, ['M1'])),
+  ).toMatchObject([{serial: 2, payment: 'pass'}]);
+});

@@ -1,7 +1,7 @@
 import {CASH, priceSale} from '@farestub/core/fares';
 import type {PricedSale, SaleDraft, Tender} from '@farestub/core/fares';
 import type {Pass, Ticket} from '@farestub/core/model';
-import {acceptPass} from '@farestub/core/passes';
+import {acceptPass, standingOf} from '@farestub/core/passes';
 import {Refusal} from '@farestub/core/refusal';
 import {isLocked} from '@farestub/core/stages';
 import {selectTariff} from '../redux/ledgerSlice';
@@ -49,9 +49,15 @@ export const createSelling = (
         keys.claim({payment: 'pass', paymentRef: number, tripId: trip.id}),
       ),
     ]);
+    const today = ledger.latestDay();
+    if (pass && standingOf(pass, today) === 'expired') {
+      // Commits the clock reading, so that setting the clock back cannot undo the
+      // expiry. A failed write must not replace the `passExpired` refusal.
+      await ledger.recheckClock().catch(() => undefined);
+    }
     return acceptPass(pass, {
       routeId: trip.routeId,
-      today: ledger.latestDay(),
+      today,
       usedOnTrip: usedBy !== null,
     });
   };
