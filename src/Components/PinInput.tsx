@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {Animated, StyleSheet, TextInput, View} from 'react-native';
+import {toAsciiDigits} from '@farestub/core/text';
 import {SPACE} from '../constant';
 import {themedStyles, useTheme} from '../hooks/useTheme';
 import {glide} from '../lib/motion';
@@ -40,7 +41,7 @@ export const PinInput = ({
     if (checking) {
       return;
     }
-    const next = typed.replace(/\D/g, '').slice(0, length);
+    const next = toAsciiDigits(typed).replace(/\D/g, '').slice(0, length);
     setDigits(next);
     if (next.length < length) {
       return;

@@ -34,6 +34,7 @@ test.each([
   ['es-MX', '02032027', '2027-03-02'],
   ['en-US', '2027-03-02', '2027-03-02'],
   ['ja-JP', '270302', '2027-03-02'],
+  ['ar-EG', '٢/٣/٢٠٢٧', '2027-03-02'],
 ])('in %s, "%s" is %s', (tag, typed, day) => {
   expect(formatIn(tag).parseDay(typed)).toBe(day);
 });

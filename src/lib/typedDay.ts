@@ -1,5 +1,6 @@
 import {dayField} from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
+import {toAsciiDigits} from '@farestub/core/text';
 
 export type DayPart = 'year' | 'month' | 'day';
 
@@ -41,9 +42,9 @@ export const readDay = (typed: string, layout: DayLayout): string => {
   const unseparated = new RegExp(
     `^${layout.order.map(part => (part === 'year' ? '(\\d{4}|\\d\\d)' : '(\\d\\d)')).join('')}$`,
   );
+  const text = toAsciiDigits(typed).trim();
   const numbers =
-    unseparated.exec(typed.trim())?.slice(1) ??
-    typed.split(/[\s,./-]+/).filter(Boolean);
+    unseparated.exec(text)?.slice(1) ?? text.split(/[\s,./-]+/).filter(Boolean);
   const order = numbers[0]?.length === 4 ? ISO_ORDER : layout.order;
   const day = ISO_ORDER.map(part => {
     const digits = numbers[order.indexOf(part)] ?? '';

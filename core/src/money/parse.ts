@@ -1,6 +1,7 @@
 import {LIMITS} from '../model';
 import type {Currency} from '../model';
 import {Refusal} from '../refusal';
+import {toAsciiDigits} from '../text';
 
 /** How a locale, or a file, writes numbers. */
 export interface NumberMarks {
@@ -8,17 +9,8 @@ export interface NumberMarks {
   grouping: string;
 }
 
-// The zero of Arabic, Persian, Devanagari, Bengali, Thai and Burmese digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
-
 const toAscii = (typed: string): string =>
-  typed
-    .normalize('NFKC')
-    .replace(/[\u0660-\u1049]/g, letter => {
-      const point = letter.charCodeAt(0);
-      const zero = ZEROS.find(start => point >= start && point <= start + 9);
-      return zero === undefined ? letter : String(point - zero);
-    })
+  toAsciiDigits(typed.normalize('NFKC'))
     .replace(/\u066B/g, '.')
     .replace(/[\u066C'\u2019]/g, ' ')
     .replace(/[\u2212\u2013]/g, '-')

@@ -1,13 +1,26 @@
+// Arabic, Persian, Devanagari, Bengali, Thai and Burmese.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+
+/** Replaces the digits that a localized keypad types with 0-9. */
+export const toAsciiDigits = (text: string): string =>
+  text.replace(/[\u0660-\u1049]/g, character => {
+    const codePoint = character.charCodeAt(0);
+    const zero = ZERO_CODE_POINTS.find(
+      start => codePoint >= start && codePoint <= start + 9,
+    );
+    return zero === undefined ? character : String(codePoint - zero);
+  });
+
 /** A pass number or code as compared: letter case, spaces and dashes don't count. */
 export const codeKey = (typed: string): string =>
-  typed
+  toAsciiDigits(typed)
     .normalize('NFKC')
     .replace(/[\s\u200B-\u2015\u2212-]/g, '')
     .toUpperCase();
 
 /** Text as searched: letter case and accents don't count. */
 export const searchKey = (value: string): string =>
-  value
+  toAsciiDigits(value)
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
     .toLowerCase();

@@ -22,3 +22,16 @@ test('codes sort as people count', () => {
     ['9', '100', 'Ñ1', 'r2', 'R2A', 'R10'],
   );
 });
+
+test.each(['MP-٠٩', 'MP-۰۹', 'MP-०९', 'MP-๐๙'])(
+  'the code %s matches its ASCII digits',
+  typed => {
+    expect(codeKey(typed)).toBe('MP09');
+  },
+);
+
+test('a search in Arabic digits matches ASCII digits', () => {
+  expect(createSearch(['12 Market', '13 School'], String)('١٢')).toEqual([
+    '12 Market',
+  ]);
+});

@@ -23,6 +23,7 @@ test('tickets are found newest first, by serial as people type it, and by mark',
 
   expect(await serials({})).toEqual([300, 299, 298]);
   expect(await serials({typed: ' #0045'})).toEqual([45, 245, 145]);
+  expect(await serials({typed: '٤٥'})).toEqual([45, 245, 145]);
   expect(await serials({typed: '301'})).toEqual([]);
   expect(await serials({typed: 'Harbor'})).toEqual([]);
   expect(await serials({filter: 'mistake'})).toEqual([1]);

@@ -1,6 +1,7 @@
 import {ticketId} from '@farestub/core/model';
 import type {Ticket} from '@farestub/core/model';
 import type {Totals} from '@farestub/core/reports';
+import {toAsciiDigits} from '@farestub/core/text';
 import type {TripBook} from '../../service/ledger/layout';
 import type {LedgerReader} from '../../service/ledger/reader';
 
@@ -44,9 +45,10 @@ export interface TicketQuery {
 
 /** Newest first, after the very serial that was typed. */
 const serialsLike = ({figures}: TripBook, typed: string): number[] => {
+  const text = toAsciiDigits(typed);
   const digits =
-    /[1-9]\d*/.exec(typed.replace(/[\s.,]/g, ''))?.[0] ??
-    typed.replace(/[\s#0]/g, '');
+    /[1-9]\d*/.exec(text.replace(/[\s.,]/g, ''))?.[0] ??
+    text.replace(/[\s#0]/g, '');
   const {first, last} = figures.serials ?? {first: 1, last: 0};
   const serials: number[] = [];
   for (let serial = last; serial >= first; serial--) {
