@@ -40,6 +40,30 @@ test('three wrong tries lock for 60 s, which no restart or clock change shortens
   expect(await (await phone.launch()).pin.lockedForMs()).toBe(0);
 });
 
+test('the same PIN is hashed with a new salt each time', async () => {
+  const {phone, app} = await phoneWithPin();
+  const readHash = () => phone.disk.secretValues.get('pin.hash.standalone');
+  const firstHash = readHash();
+  await app.pin.change(PIN);
+  expect(readHash()).not.toBe(firstHash);
+});
+
+test('the lockout is timed from the third wrong PIN, not from the launch', async () => {
+  const {phone, app} = await phoneWithPin();
+  await phone.clock.advance(5 * LOCK_MS);
+  await refused(app.pin.verify('000000'), 'pinWrong');
+  await refused(app.pin.verify('000000'), 'pinWrong');
+  await refused(app.pin.verify('000000'), 'pinLocked');
+  expect(await app.pin.lockedForMs()).toBe(60_000);
+});
+
+test('the correct PIN resets the failure count', async () => {
+  const {app} = await phoneWithPin();
+  await refused(app.pin.verify('000000'), 'pinWrong', {count: 2});
+  await app.pin.verify(PIN);
+  await refused(app.pin.verify('000000'), 'pinWrong', {count: 2});
+});
+
 test('a broken keychain is not read as "no PIN"', async () => {
   const {phone, app} = await phoneWithPin();
   phone.disk.keychainBroken = true;
