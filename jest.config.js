@@ -36,6 +36,7 @@ module.exports = {
       transformIgnorePatterns: untransformed([
         ...ESM_PACKAGES,
         '@?react-native[^/]*',
+        '@sayem314/react-native-keep-awake',
       ]),
     },
   ],
