@@ -1,4 +1,4 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, AppState} from 'react-native';
 import {service} from '../../test/doubles/backgroundActions';
 import '../../test/doubles/geolocation';
 import {permissions} from '../../test/doubles/permissions';
@@ -10,6 +10,7 @@ const NOTICE = {title: 'Trip open', text: 'R1 Market'};
 
 let background;
 beforeEach(() => {
+  AppState.currentState = 'active';
   permissions.granted.add('ACCESS_FINE_LOCATION');
   background = createBackground(createLocation());
 });
@@ -33,6 +34,18 @@ test('the service matches the manifest, and its task lasts until it is stopped',
 test('it is not started without location permission', async () => {
   permissions.granted.clear();
   await expect(background.start(NOTICE)).rejects.toThrow('location permission');
+});
+
+test('a start requested in the background takes effect in the foreground', async () => {
+  AppState.currentState = 'background';
+  permissions.granted.add('POST_NOTIFICATIONS');
+  const startPromise = background.start(NOTICE);
+  await nextTurn();
+  AppState.currentState = 'active';
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  onChange('active');
+  await startPromise;
+  expect(service.starts).toBe(1);
 });
 
 test('it runs when notifications are refused', async () => {

@@ -1,10 +1,20 @@
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type {BackgroundPort, LocationPort} from '../service/ports';
 import {offerNotifications} from './permissions';
 
 /** React Native runs timers off screen only while a task is unfinished. `stop` ends it. */
 const untilStopped = (): Promise<void> => new Promise(() => undefined);
+
+const waitForForeground = (): Promise<void> =>
+  new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
 
 export const createBackground = (
   location: Pick<LocationPort, 'permission'>,
@@ -23,6 +33,11 @@ export const createBackground = (
         taskDesc: text,
       });
       return;
+    }
+    // Android 14 refuses a location service started from the background, and
+    // `start` still resolves, so the caller would never retry.
+    if (AppState.currentState === 'background') {
+      await waitForForeground();
     }
     await BackgroundService.start(untilStopped, {
       taskName: 'trip',

@@ -1,6 +1,6 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {permissions} from './permissions';
 import {freshState, installNativeModule, nativeError} from './system';
 
@@ -10,6 +10,7 @@ const manifest = readFileSync(join(MAIN, 'AndroidManifest.xml'), 'utf8');
 export const service = freshState(() => ({notice: null, starts: 0}));
 
 const mayStart = ({foregroundServiceType = []}) =>
+  AppState.currentState !== 'background' &&
   permissions.granted.has('ACCESS_FINE_LOCATION') &&
   [
     `foregroundServiceType="${foregroundServiceType.join('|')}"`,
