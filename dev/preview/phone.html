@@ -16,6 +16,14 @@
       #app {
         display: flex;
       }
+      /*
+       * On a phone, a covered screen keeps its layout. The web navigators set
+       * display: none, under which FlashList measures 0 px rows and renders them all.
+       */
+      #app [style*='display: none']:has(> [aria-hidden='true']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
         text-rendering: geometricPrecision;

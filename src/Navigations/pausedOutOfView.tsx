@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {useServices} from '../hooks/useServices';
@@ -21,7 +21,9 @@ const PausedOutOfView = ({children}: {children: ReactNode}): ReactNode => {
     }),
     [navigation, store],
   );
-  return <Provider store={paused}>{children}</Provider>;
+  // A screen that starts covered, as Home does under an open trip, mounts after the first paint.
+  const isMounted = useDeferredValue(true, navigation.isFocused());
+  return <Provider store={paused}>{isMounted && children}</Provider>;
 };
 
 /** A screen layout: what is out of view hears of no sale, and catches up when it returns. */

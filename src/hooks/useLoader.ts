@@ -1,6 +1,7 @@
-import {useCallback, useEffect, useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useState} from 'react';
 import type {DependencyList} from 'react';
-import {useInView} from './useInView';
+import {useRefocusCount} from './useRefocusCount';
 
 type Outcome<Data> =
   | {status: 'loading'; data?: undefined; error?: undefined}
@@ -17,23 +18,25 @@ export const useLoader = <Data>(
   load: () => Promise<Data>,
   deps: DependencyList,
 ): Loader<Data> => {
-  const inView = useInView();
+  const navigation = useContext(NavigationContext);
+  const refocusCount = useRefocusCount();
   const [outcome, setOutcome] = useState<Outcome<Data>>({status: 'loading'});
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let wanted = inView;
-    if (wanted) {
+    let isLatestRequest = true;
+    if (navigation?.isFocused() ?? true) {
       load().then(
-        data => wanted && setOutcome({status: 'ready', data}),
-        (error: unknown) => wanted && setOutcome({status: 'failed', error}),
+        data => isLatestRequest && setOutcome({status: 'ready', data}),
+        (error: unknown) =>
+          isLatestRequest && setOutcome({status: 'failed', error}),
       );
     }
     return () => {
-      wanted = false;
+      isLatestRequest = false;
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `deps` stand for `load`.
-  }, [inView, attempt, ...deps]);
+  }, [refocusCount, attempt, ...deps]);
 
   const reload = useCallback(() => {
     setOutcome(last => (last.status === 'failed' ? {status: 'loading'} : last));
