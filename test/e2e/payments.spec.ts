@@ -191,3 +191,19 @@ test('without the camera, a booking is typed in', async ({phone, operator}) => {
   await expect(phone.text('Booking accepted')).toBeVisible();
   await expect(phone.field('Booking code')).toHaveValue('');
 });
+
+const isScreenKeptOn = (phone: Phone) =>
+  phone.run(({world}) => world.requests.isScreenKeptOn);
+
+test('the screen is kept on only while the payment QR is shown', async ({
+  phone,
+  operator: _operator,
+}) => {
+  await payByWallet(phone);
+  await expect(
+    phone.screen.getByRole('img', {name: 'Payment QR code'}),
+  ).toBeVisible();
+  expect(await isScreenKeptOn(phone)).toBe(true);
+  await phone.button('Back').click();
+  await expect.poll(() => isScreenKeptOn(phone)).toBe(false);
+});
