@@ -97,9 +97,11 @@ export const Screen = ({
 const Header = ({title, subtitle, onBack, action}: HeaderProps): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
+  // Yoga adds free space to `minWidth`, so unequal minimums would move the title off centre.
+  const sideStyle = [styles.side, action && !action.icon && styles.wide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {onBack && (
           <IconButton
             icon="chevron-left"
@@ -127,12 +129,7 @@ const Header = ({title, subtitle, onBack, action}: HeaderProps): ReactNode => {
           </Text>
         ) : null}
       </View>
-      <View
-        style={[
-          styles.side,
-          styles.end,
-          action && !action.icon && styles.wide,
-        ]}>
+      <View style={[sideStyle, styles.end]}>
         {action?.icon ? (
           <IconButton {...action} icon={action.icon} color="primary" />
         ) : (
