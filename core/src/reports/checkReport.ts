@@ -116,6 +116,16 @@ const checkSheet = (
   return {title: t('sheet.titles.check'), sections: sections.flat()};
 };
 
+const groupByDestination = (tickets: Ticket[]): Map<number, Ticket[]> => {
+  const groups = new Map<number, Ticket[]>();
+  for (const ticket of tickets) {
+    const group = groups.get(ticket.toOrder) ?? [];
+    group.push(ticket);
+    groups.set(ticket.toOrder, group);
+  }
+  return groups;
+};
+
 export const checkReport = (
   checked: TripUnderCheck,
   wording: Wording,
@@ -124,9 +134,10 @@ export const checkReport = (
   const aboard = checked.tickets.filter(
     ticket => !ticket.voided && isUnderWay(trip, ticket),
   );
+  const ticketsByDestination = groupByDestination(aboard);
   const destinations = stageRows(trip, stages, figures)
     .map(({order, name}): Destination => {
-      const tickets = aboard.filter(ticket => ticket.toOrder === order);
+      const tickets = ticketsByDestination.get(order) ?? [];
       const passengers = tickets.reduce(
         (sum, ticket) => sum + passengersOf(ticket),
         0,

@@ -32,8 +32,11 @@ export const periodOf = (kind: PeriodKind, day: string): Period => {
   };
 };
 
-export const daysOf = ({from, to}: Period): string[] =>
-  Array.from(
-    {length: moment.utc(to).diff(moment.utc(from), 'days') + 1},
-    (_, index) => shiftDay(from, index),
+export const daysOf = ({from, to}: Period): string[] => {
+  // Parsing is moment's slowest step, so `from` is parsed once and cloned.
+  const firstDay = moment.utc(from);
+  const dayCount = moment.utc(to).diff(firstDay, 'days') + 1;
+  return Array.from({length: dayCount}, (_, index) =>
+    dayOf(firstDay.clone().add(index, 'day')),
   );
+};
