@@ -87,6 +87,18 @@ test('pings come every 30 s until the trip ends, and other fixes change no state
   expect(phone.inBackground).toBe(false);
 });
 
+test('a fix that changes nothing notifies no store subscriber', async () => {
+  const {phone, app} = await readyPhone();
+  await stayAt(phone, stops[0], 1);
+  const subscriber = jest.fn();
+  app.store.subscribe(subscriber);
+
+  await stayAt(phone, stops[0], 10);
+  await stayAt(phone, {lat: 14.505, lng: 121}, 10);
+
+  expect(subscriber).not.toHaveBeenCalled();
+});
+
 test('an offered stage is withdrawn once the conductor confirms it', async () => {
   const doublingBack = [stops[0], stops[2], stops[3], stops[1]];
   const {phone, app} = await readyPhone({
