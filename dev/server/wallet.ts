@@ -1,11 +1,11 @@
 import type {Booking} from '@farestub/core/api/bookings';
-import {paymentCallback} from '@farestub/core/api/payments';
 import {plainAmount} from '@farestub/core/money';
 import {toInstant} from '@farestub/core/time';
 import {and, eq, gte, isNull, sql} from 'drizzle-orm';
 import {Router, json} from 'express';
 import {z} from 'zod';
 import type {Deps} from '../../server/src/deps';
+import {getCallbackUrl} from '../../server/src/payments/merchant';
 import {paymentOfReceipt} from '../../server/src/payments/reconcile';
 import {merchants, payments, receipts} from '../../server/src/payments/schema';
 import type {PaymentRow} from '../../server/src/payments/schema';
@@ -55,9 +55,7 @@ export const startWallet = async (
   ): Promise<Response> =>
     notifyPayment(
       {
-        callbackUrl:
-          setup.apiUrl +
-          paymentCallback.path.replace(':operatorId', operatorId),
+        callbackUrl: getCallbackUrl(setup.apiUrl, operatorId),
         callbackSecret,
       },
       {

@@ -1,9 +1,9 @@
 import {createBooking} from '@farestub/core/api/bookings';
 import type {Booking} from '@farestub/core/api/bookings';
 import {listRoutes} from '@farestub/core/api/network';
-import {paymentCallback, setMerchant} from '@farestub/core/api/payments';
+import {setMerchant} from '@farestub/core/api/payments';
 import {localDay} from '@farestub/core/time';
-import {merchantOf} from '../../server/src/payments/merchant';
+import {getCallbackUrl, merchantOf} from '../../server/src/payments/merchant';
 import {createApiClient} from './apiClient';
 import type {WalletSetup} from './wallet';
 import {SAMPLE_MERCHANT_QR} from './walletBank';
@@ -21,8 +21,7 @@ export const getBankLink = async ({
     );
   }
   return {
-    callbackUrl:
-      apiUrl + paymentCallback.path.replace(':operatorId', operatorId),
+    callbackUrl: getCallbackUrl(apiUrl, operatorId),
     callbackSecret: merchant.callbackSecret,
   };
 };

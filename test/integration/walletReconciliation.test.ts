@@ -1,4 +1,4 @@
-import {listFlags} from '@farestub/core/api/flags';
+import {listFlags, settleFlag} from '@farestub/core/api/flags';
 import {createPaymentQr, listPayments} from '@farestub/core/api/payments';
 import {sync} from '@farestub/core/api/sync';
 import {payingOperator} from '../support/payments';
@@ -18,10 +18,10 @@ const aPayment = async () => {
   const trip = aTrip();
   const attempt = aWalletAttempt(trip);
   const ref = attempt.id;
-  const send = async records => {
+  const send = async (records, backlog = 0) => {
     const {refused} = await server.call(
       sync,
-      {body: aBatch(records)},
+      {body: aBatch(records, {backlog})},
       device.deviceToken,
     );
     expect(refused).toEqual([]);
@@ -50,10 +50,13 @@ const aPayment = async () => {
     waiting: () => send({trips: [trip], walletAttempts: [attempt]}),
     issued: () => mark('issued'),
     abandoned: () => mark('abandoned'),
-    close: () =>
-      send({
-        trips: [{...trip, rev: 2, status: 'closed', endedAt: trip.startedAt}],
-      }),
+    close: (backlog = 0) =>
+      send(
+        {
+          trips: [{...trip, rev: 2, status: 'closed', endedAt: trip.startedAt}],
+        },
+        backlog,
+      ),
     flags: async () =>
       (await operator.admin(listFlags, {query: {tripId: trip.id}})).items
         .filter(({details}) => details.ref)
@@ -154,3 +157,32 @@ test('money with an unknown reference, or none, is flagged at once', async () =>
   ]);
   expect(await operator.outcomes()).toEqual(Array(3).fill('noTicket'));
 });
+
+test("a closed trip raises no refund while the phone's backlog may hold the ticket", async () => {
+  const payment = await aPayment();
+  await payment.money();
+  await payment.close(300);
+  expect(await payment.flags()).toEqual([]);
+  expect(await payment.outcomes()).toEqual(['awaitingTicket']);
+});
+
+test.each(['abandoned', 'void'])(
+  'a refund due after "%s" cites the earlier settlement of its transaction',
+  async event => {
+    const getFlag = async kind =>
+      (await operator.admin(listFlags, {query: {kind}})).items[0];
+    const payment = await aPayment();
+    await payment.money();
+    server.clock.advance(15 * 60_000);
+    await operator.admin(settleFlag, {
+      params: await getFlag('moneyWithoutTicket'),
+      body: {note: 'Refunded at the bank'},
+    });
+
+    await payment[event]();
+
+    expect((await getFlag('refundDue')).message).toContain(
+      'Olive Admin settled an earlier flag for this transaction: "Refunded at the bank"',
+    );
+  },
+);

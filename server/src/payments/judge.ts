@@ -16,7 +16,8 @@ export interface Request extends Pick<
   'amount' | 'currency' | 'deviceKey' | 'deviceId' | 'tripId'
 > {
   attemptStatus: WalletAttempt['status'] | null;
-  tripStatus: 'open' | 'closed' | null;
+  /** The trip is closed and its phone has no backlog, so no ticket can follow. */
+  isTripSynced: boolean;
 }
 
 /** All that the server knows of one reference. Its lists are oldest first. */
@@ -39,11 +40,15 @@ export const isSameMoney = (a: Money, b: Money): boolean =>
 const shown = ({amount, currency}: Money): string =>
   formatAmount(amount, currency, 'en');
 
+/** The `cause` of every flag about one bank transaction. */
+export const getReceiptCause = (transactionId: string): string =>
+  `receipt ${transactionId}`;
+
 const aboutReceipt = (
   {ref, transactionId, amount, currency}: ReceiptRow,
   request: Request | undefined,
 ): Omit<Check, 'kind' | 'fails' | 'message'> => ({
-  cause: `receipt ${transactionId}`,
+  cause: getReceiptCause(transactionId),
   details: {ref, transactionId},
   money: {amount, currency},
   deviceId: request?.deviceId,
@@ -117,11 +122,11 @@ const judgeFare = (
   request: Request,
   unticketed: number,
 ): {outcome: ReceiptOutcome; checks: Check[]} => {
-  const {attemptStatus, tripStatus, currency} = request;
+  const {attemptStatus, isTripSynced, currency} = request;
   const givenUp =
     unticketed === request.amount &&
     (attemptStatus === 'abandoned' ||
-      (tripStatus === 'closed' && attemptStatus !== 'issued'));
+      (isTripSynced && attemptStatus !== 'issued'));
   let outcome: ReceiptOutcome = 'ticketed';
   if (givenUp) {
     outcome = 'refundDue';

@@ -51,6 +51,9 @@ const problemWith = async (
   }
 };
 
+export const getCallbackUrl = (baseUrl: string, operatorId: string): string =>
+  baseUrl + paymentCallback.path.replace(':operatorId', operatorId);
+
 export const showSetup = async (
   {db, settings}: Deps,
   operatorId: string,
@@ -65,9 +68,7 @@ export const showSetup = async (
           problem: (await problemWith(db, operatorId, qrText))?.message ?? null,
         }
       : null,
-    callbackUrl:
-      settings.publicUrl +
-      paymentCallback.path.replace(':operatorId', operatorId),
+    callbackUrl: getCallbackUrl(settings.publicUrl, operatorId),
     callbackSecret,
   };
 };

@@ -1,9 +1,10 @@
 import {RECEIPT_OUTCOMES} from '@farestub/core/api/payments';
 import type {Payment} from '@farestub/core/model';
 import {toInstant} from '@farestub/core/time';
-import {and, eq, inArray, lte, or} from 'drizzle-orm';
+import {and, eq, inArray, lte, or, sql} from 'drizzle-orm';
 import {reconcileBookings} from '../bookings/store';
 import type {Queryable} from '../db/connect';
+import {devices} from '../people/schema';
 import {trips} from '../reports/schema';
 import {walletAttempts} from '../sync/schema';
 import type {PaymentRecords} from '../sync/types';
@@ -11,6 +12,7 @@ import {applyChecks} from './checks';
 import {judgePayment} from './judge';
 import {groupByRef, lockReferences, ticketsReferringTo} from './references';
 import {payments, receipts, ticketReferences} from './schema';
+import {citeEarlierSettlements} from './settlements';
 
 export const paymentOfReceipt = and(
   eq(payments.operatorId, receipts.operatorId),
@@ -21,6 +23,11 @@ const tripOfPayment = and(
   eq(trips.id, payments.tripId),
   eq(trips.deviceKey, payments.deviceKey),
 );
+
+const deviceOfPayment = eq(devices.key, payments.deviceKey);
+
+// A phone with a backlog sends a closed trip's header before that trip's tickets.
+const isTripSynced = sql<boolean>`(${trips.status} = 'closed' and ${devices.backlog} = 0) is true`;
 
 /** Brings outcomes and flags into line with the facts. The caller has locked the references. */
 export const reconcilePayments = async (
@@ -41,9 +48,10 @@ export const reconcilePayments = async (
         deviceId: payments.deviceId,
         tripId: payments.tripId,
         attemptStatus: walletAttempts.status,
-        tripStatus: trips.status,
+        isTripSynced,
       })
       .from(payments)
+      .innerJoin(devices, deviceOfPayment)
       .leftJoin(
         walletAttempts,
         and(
@@ -96,18 +104,23 @@ export const reconcilePayments = async (
       await tx.update(receipts).set({outcome}).where(inArray(receipts.id, ids));
     }
   }
-  await applyChecks(
+  const checks = await citeEarlierSettlements(
     tx,
     operatorId,
     verdicts.flatMap(verdict => verdict.checks),
   );
+  await applyChecks(tx, operatorId, checks);
 };
 
-/** Runs in a sync batch's transaction, after its rows are written. */
-export const reconcileBatch = async (
+const reconcileOperatorBatches = async (
   tx: Queryable,
-  {operatorId, deviceKey, tickets, walletAttempts: attempts}: PaymentRecords,
+  operatorId: string,
+  batches: PaymentRecords[],
 ): Promise<void> => {
+  const tickets = batches.flatMap(batch =>
+    batch.tickets.map(ticket => ({...ticket, deviceKey: batch.deviceKey})),
+  );
+  const attempts = batches.flatMap(batch => batch.walletAttempts);
   const refsOf = (payment: Payment): string[] =>
     tickets.flatMap(ticket =>
       ticket.payment === payment ? [ticket.paymentRef ?? ''] : [],
@@ -120,7 +133,7 @@ export const reconcileBatch = async (
     await tx
       .insert(ticketReferences)
       .values(
-        tickets.map(({paymentRef, serial}) => ({
+        tickets.map(({paymentRef, deviceKey, serial}) => ({
           operatorId,
           ref: paymentRef ?? '',
           deviceKey,
@@ -132,6 +145,21 @@ export const reconcileBatch = async (
   await lockReferences(tx, operatorId, [...refs, ...codes]);
   await reconcilePayments(tx, operatorId, refs);
   await reconcileBookings(tx, operatorId, codes);
+};
+
+/** Runs once in a sync transaction, after the rows of all its batches are written. */
+export const reconcileBatches = async (
+  tx: Queryable,
+  batches: PaymentRecords[],
+): Promise<void> => {
+  const operatorIds = new Set(batches.map(batch => batch.operatorId));
+  for (const operatorId of [...operatorIds].sort()) {
+    await reconcileOperatorBatches(
+      tx,
+      operatorId,
+      batches.filter(batch => batch.operatorId === operatorId),
+    );
+  }
 };
 
 /** How long a phone has to send the ticket for money that has come. */
@@ -156,12 +184,13 @@ export const reviewUnticketedMoney = async (
     .select({ref: payments.ref})
     .from(receipts)
     .innerJoin(payments, paymentOfReceipt)
+    .innerJoin(devices, deviceOfPayment)
     .leftJoin(trips, tripOfPayment)
     .where(
       and(
         isOwn,
         inArray(receipts.outcome, ['awaitingTicket', 'noTicket']),
-        or(isOverdue, eq(trips.status, 'closed')),
+        or(isOverdue, isTripSynced),
       ),
     )
     .orderBy(receipts.outcome)

@@ -11,7 +11,8 @@ const LOCKS_PER_OPERATOR = 32;
 
 /**
  * Whatever concerns one wallet reference or booking code takes turns, so the
- * last to commit has seen all the others. Call it once in a transaction.
+ * last to commit has seen all the others. To avoid deadlocks, a transaction
+ * calls it at most once per operator, in ascending order of `operatorId`.
  */
 export const lockReferences = async (
   tx: Queryable,

@@ -2,13 +2,13 @@ import {sync} from '@farestub/core/api/sync';
 import type {Deps} from '../deps';
 import {handle} from '../http/handle';
 import type {Handler} from '../http/handle';
-import {reconcileBatch} from '../payments/reconcile';
+import {reconcileBatches} from '../payments/reconcile';
 import {checkBatch} from './check';
 import {createIntake} from './intake';
 import {createStore} from './store';
 
 export const syncRoutes = ({db, clock}: Deps): Handler[] => {
-  const takeIn = createIntake(createStore(db, reconcileBatch));
+  const takeIn = createIntake(createStore(db, reconcileBatches));
   return [
     // Not async: a suspended function would retain `body` until the commit.
     handle(sync, ({caller, body}) => {

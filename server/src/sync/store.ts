@@ -19,7 +19,7 @@ import {writeMerged} from './write';
 /** Stores batches of different devices, all or none. The answers are in the same order. */
 export type StoreBatches = (batches: Batch[]) => Promise<Verdicts[]>;
 
-type Reconcile = (tx: Queryable, records: PaymentRecords) => Promise<void>;
+type Reconcile = (tx: Queryable, batches: PaymentRecords[]) => Promise<void>;
 
 interface Heard {
   merged: Merged;
@@ -89,11 +89,11 @@ export const createStore = (
         if (gapsDue) {
           await checkGaps(tx, merged.batch.sender);
         }
-        const paymentRecords = paymentRecordsOf(merged);
-        if (paymentRecords) {
-          await reconcile(tx, paymentRecords);
-        }
       }
+      await reconcile(
+        tx,
+        all.flatMap(merged => paymentRecordsOf(merged) ?? []),
+      );
       return all.map(({accepted, refused}) => ({accepted, refused}));
     });
 };
