@@ -6,7 +6,7 @@ import type {Queryable} from '../db/connect';
 import {HttpError, found} from '../http/errors';
 import type {ConfigEdit} from '../operators/configVersion';
 import {operators} from '../operators/schema';
-import {knownTimeZone} from '../operators/timeZone';
+import {resolveTimeZone} from '../operators/timeZone';
 import {assertVersion, isSame} from './guards';
 import {currentSettings} from './history';
 import {assertExpenseTypeUnused} from './inUse';
@@ -96,7 +96,10 @@ export const saveSettings = async (
   }
   assertVersion('the settings', given.version, stored.version);
   const {name, settings} = given;
-  const timeZone = knownTimeZone(given.timeZone);
+  const timeZone =
+    given.timeZone === stored.timeZone
+      ? stored.timeZone
+      : await resolveTimeZone(edit.tx, given.timeZone);
   const before = stored.settings;
   if (settings.currency.decimals !== before.currency.decimals) {
     await assertNoFares(edit, before, settings);

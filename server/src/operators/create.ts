@@ -7,12 +7,12 @@ import type {Queryable} from '../db/connect';
 import {taken} from '../http/errors';
 import {settingsVersions} from '../network/schema';
 import {admins, operators} from './schema';
-import {knownTimeZone} from './timeZone';
 
 export interface NewOperator {
   code: string;
   name: string;
   currency: Currency;
+  /** A name that PostgreSQL knows. See `resolveTimeZone`. */
   timeZone: string;
 }
 
@@ -29,7 +29,7 @@ export const createOperator = (
         code,
         codeKey: codeKey(code),
         name,
-        timeZone: knownTimeZone(timeZone),
+        timeZone,
         createdAt: toInstant(nowMs),
       })
       .onConflictDoNothing()

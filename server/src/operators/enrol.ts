@@ -14,6 +14,7 @@ import type {NewOperator} from './create';
 import {createInvitation, createPasswordReset} from './links';
 import type {MailedLink} from './links';
 import {admins, operators} from './schema';
+import {resolveTimeZone} from './timeZone';
 
 export const USAGE = `Create an operator, and a link for its first administrator:
   npm run operator:create -- --code BAY --name "Bayline Transit" \\
@@ -79,7 +80,8 @@ export const enrol = (
 ): Promise<MailedLink> =>
   deps.db.transaction(async db => {
     if (operator) {
-      await createOperator(db, operator, deps.clock.now());
+      const timeZone = await resolveTimeZone(db, operator.timeZone);
+      await createOperator(db, {...operator, timeZone}, deps.clock.now());
     }
     const stored = found(
       await db
