@@ -5,6 +5,7 @@ import {STATUS_CODES} from 'node:http';
 import type {Logger} from 'pino';
 import {isPassingFailure} from '../db/errors';
 import {HttpError} from './errors';
+import {getLoggedPath} from './requestLog';
 
 const asHttpError = (error: unknown): HttpError => {
   if (error instanceof HttpError) {
@@ -32,13 +33,14 @@ export const answerError =
   (logger: Logger): ErrorRequestHandler =>
   (err, request, response, _next) => {
     const {status, code, message, extras} = asHttpError(err);
+    const path = getLoggedPath(request);
     if (response.headersSent || response.destroyed) {
-      logger.warn({err, path: request.path}, 'An answer was cut short');
+      logger.warn({err, path}, 'An answer was cut short');
       response.destroy();
       return;
     }
     if (status >= 500) {
-      logger.error({err, path: request.path}, 'A request failed');
+      logger.error({err, path}, 'A request failed');
     }
     if (extras.retryAfterS) {
       response.setHeader('Retry-After', extras.retryAfterS);

@@ -1,5 +1,9 @@
-import type {RequestHandler} from 'express';
+import type {Request, RequestHandler} from 'express';
 import type {Logger} from 'pino';
+
+/** Redacts a booking code, since the code alone is enough to board. */
+export const getLoggedPath = ({path}: Request): string =>
+  path.replace(/(\/bookings\/)[^/]+/i, '$1:code');
 
 /**
  * One line a request, without its headers, query or body. A fleet syncs
@@ -9,7 +13,8 @@ export const requestLog =
   (logger: Logger): RequestHandler =>
   (request, response, next) => {
     const started = performance.now();
-    const {method, path} = request;
+    const {method} = request;
+    const path = getLoggedPath(request);
     response.on('finish', () => {
       const status = response.statusCode;
       const level = path === '/sync' && status === 200 ? 'debug' : 'info';
