@@ -95,6 +95,19 @@ describe('an invitation', () => {
     expect(await outcomeOf(accept(latest))).toBe('400 linkExpired');
   });
 
+  it('stays valid when the mail for its replacement fails', async () => {
+    const invitation = await invite();
+    const logError = jest.spyOn(server.deps.logger, 'error').mockReturnValue();
+    jest
+      .spyOn(server.deps.mailer, 'send')
+      .mockRejectedValueOnce(new Error('Connection refused'));
+    const outcome = await outcomeOf(invite(invitation.email));
+    logError.mockRestore();
+
+    expect(outcome).toBe('503 mailUnavailable');
+    expect(await outcomeOf(accept(invitation))).toBe('ok');
+  });
+
   it("takes over nobody's account", async () => {
     expect(await outcomeOf(invite(operator.admin.email))).toBe(
       '409 emailTaken',

@@ -58,19 +58,17 @@ export const adminRoutes = (deps: Deps): Handler[] => {
         throw emailTaken(email);
       }
       await invites.take(operator.id);
-      const {invitation, mail} = await createInvitation(
-        deps,
-        operator,
-        email,
-        caller.adminId,
-      );
-      try {
+      // A failed mail rolls back, which keeps any earlier invitation valid.
+      return db.transaction(async tx => {
+        const {invitation, mail} = await createInvitation(
+          {...deps, db: tx},
+          operator,
+          email,
+          caller.adminId,
+        );
         await sendMail(deps, mail);
-      } catch (error) {
-        await db.delete(invitations).where(eq(invitations.id, invitation.id));
-        throw error;
-      }
-      return invitation;
+        return invitation;
+      });
     }),
 
     handle(api.cancelInvitation, async ({caller, params}) => {
