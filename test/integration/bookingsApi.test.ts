@@ -235,6 +235,14 @@ test('the list is paged, filtered and searched', async () => {
   expect(await names({travelDate: '2027-03-11'})).toEqual([]);
 });
 
+test('a search finds a passenger whose name also parses as a booking code', async () => {
+  const {code} = await operator.book({passengerName: 'Lois Morris'});
+  const {items} = await operator.admin(listBookings, {
+    query: {search: 'Lois Morris'},
+  });
+  expect(items).toMatchObject([{code}]);
+});
+
 test('keys rotate up to their limit, and only a retired one can be removed', async () => {
   await operator.book();
   const {keys} = await operator.admin(rotateBookingKey, {});

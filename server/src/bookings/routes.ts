@@ -10,7 +10,7 @@ import {
   rotateBookingKey,
 } from '@farestub/core/api/bookings';
 import {bookingCodeField} from '@farestub/core/bookings';
-import {and, desc, eq} from 'drizzle-orm';
+import {and, desc, eq, or} from 'drizzle-orm';
 import {holdsEveryWord, offsetOf} from '../db/paging';
 import type {Deps} from '../deps';
 import {handle} from '../http/handle';
@@ -52,9 +52,10 @@ export const bookingRoutes = (deps: Deps): Handler[] => {
         eq(bookings.operatorId, caller.operatorId),
         eqIfGiven(bookings.status, query.status),
         eqIfGiven(bookings.travelDate, query.travelDate),
-        code
-          ? eq(bookings.code, code)
-          : holdsEveryWord(bookings.searchText, query.search),
+        or(
+          eqIfGiven(bookings.code, code),
+          holdsEveryWord(bookings.searchText, query.search),
+        ),
       );
       const [rows, total] = await Promise.all([
         db
