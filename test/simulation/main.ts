@@ -36,8 +36,13 @@ const runWorkers = async () => {
     startWorker(options.seed + index),
   );
   const stopWorkers = () => workers.forEach(worker => worker.kill());
-  process.on('SIGINT', stopWorkers);
-  process.on('SIGTERM', stopWorkers);
+  let failureLabel = 'FAILED';
+  const handleSignal = () => {
+    failureLabel = 'INTERRUPTED';
+    stopWorkers();
+  };
+  process.on('SIGINT', handleSignal);
+  process.on('SIGTERM', handleSignal);
   for (const worker of workers) {
     worker.on('message', (counters: Counters) => workerCounters.push(counters));
     worker.on('exit', exitCode => {
@@ -55,7 +60,7 @@ const runWorkers = async () => {
   console.log(
     `Most commits dropped by one power cut: ${counters.maxDroppedCommits}`,
   );
-  console.log(`${hasPassed ? 'OK' : 'FAILED'}: ${formatTotals(counters)}`);
+  console.log(`${hasPassed ? 'OK' : failureLabel}: ${formatTotals(counters)}`);
   process.exitCode = hasPassed ? 0 : 1;
 };
 
