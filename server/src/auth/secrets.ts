@@ -6,9 +6,7 @@ interface Cost {
   p: number;
 }
 
-// Two passes over 16 MiB. The allocator reuses a block of that size, whereas it
-// maps 32 MiB or more afresh for every hash.
-const COST: Cost = {N: 2 ** 14, r: 8, p: 2};
+const COST: Cost = {N: 2 ** 15, r: 8, p: 1};
 const KEY_BYTES = 32;
 
 export const newSecret = (): string => randomBytes(32).toString('base64url');
