@@ -16,7 +16,7 @@ const LONGEST_AMOUNT = 40;
 
 // Accounting formats put the currency's sign before the dash.
 const NO_FARE =
-  /^(|[$£¥\u20A0-\u20BF]? *[-\u2010-\u2015\u2212\u30FC\uFF0D]+|x|×|n\/a)$/i;
+  /^(|[$£¥\u20A0-\u20BF]? *[-\u2010-\u2015\u2212\u30FC\uFF0D]+|x|×|\*+|n\/a)$/i;
 
 const CURRENCY_BY_SIGN: Record<string, string> = {
   '€': 'EUR',

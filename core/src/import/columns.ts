@@ -3,6 +3,7 @@ import {
   cellAt,
   filledCells,
   filledWidth,
+  isNumber,
   isTotalRow,
   nameKey,
   shorten,
@@ -13,9 +14,9 @@ import type {Row, Table} from './types';
 
 /** What people head each column with, the surest first. */
 const HEADINGS = {
-  stop: 'stopname stagename busstopname stationname nameofstop busstop busstops stop stops name stage stages farestage station location place halt halte parada paragem arret haltestelle nom nombre nome nama',
+  stop: 'stopname stagename busstopname stationname nameofstop nameofthestop nameofstage nameofthestage nameofbusstop nameofthebusstop nameofstation nameofthestation busstop busstops stop stops name stage stages farestage station location place halt halte parada paragem arret haltestelle nom nombre nome nama',
   order:
-    'order stoporder stageorder stopsequence sequence seq stageno stagenumber orden ordre ordem no # nr sno slno srno number',
+    'order stoporder stageorder stopsequence sequence seq stageno stagenumber orden ordre ordem no # nr sno slno srno serialno number',
   lat: 'latitude lat stoplat stoplatitude gpslat latitud breitengrad',
   lng: 'longitude lng lon long stoplon stoplng stoplongitude gpslon gpslng gpslong longitud langengrad',
   coordinates: 'coordinates coords latlng latlon latlong latitudelongitude gps',
@@ -25,8 +26,8 @@ const HEADINGS = {
   routeName: 'routename routelongname linename',
   direction: 'direction directionid dir',
   group: 'group groupname routegroup depot',
-  from: 'from fromstop fromstage fromstation fromname fromorder origin originstop source boarding start desde origen von dari de',
-  to: 'to tostop tostage tostation toname toorder destination destinationstop dest alighting end hasta destino nach ke',
+  from: 'from fromstop fromstage fromstation fromname fromorder origin originstop source boarding boardingpoint boardingstop boardingstage pickup pickuppoint start desde origen von dari de',
+  to: 'to tostop tostage tostation toname toorder destination destinationstop dest alighting alightingpoint alightingstop alightingstage droppingpoint dropoff dropoffpoint end hasta destino nach ke',
   fare: 'fare adultfare regularfare fullfare fareamount fares price ticketprice adult regular amount cost tariff tarif tarifa precio prix preis',
 };
 
@@ -54,10 +55,10 @@ const meaningOf = (
   const key = searchKey(cell)
     .replace(/\(.*\)|\[.*\]/g, '')
     .replace(/[\s.,:*/_$£¥\u20A0-\u20BF-]/g, '');
-  // A fare's heading may end in its currency: fare_php.
+  // A fare's heading may end in its currency: fare_php, Fare Rs.
   return (
     MEANINGS.get(key) ??
-    MEANINGS.get(key.replace(/^(fare|price)(in)?[a-z]{3}$/, '$1'))
+    MEANINGS.get(key.replace(/^(fare|price)(in)?([a-z]{3}|rs|rp|rm|tk)$/, '$1'))
   );
 };
 
@@ -106,7 +107,18 @@ export const checkHeader = ({row, columns}: Header, report: Report): void =>
     }
   });
 
-/** The rows of data: those below the header, without its repeats or a last total. */
+/** Whether `row` is a total, or a single text cell outside the stop name columns. */
+const isFooterRow = (row: Row, headerRow: Row): boolean => {
+  const [cell = '', ...otherCells] = filledCells(row);
+  const heading = cellAt(headerRow, row.cells.indexOf(cell));
+  const isNote =
+    otherCells.length === 0 &&
+    !isNumber(cell) &&
+    columnNamed(heading) !== 'stop';
+  return isNote || isTotalRow(row);
+};
+
+/** Returns the rows below the header, excluding repeated headers and trailing footer rows. */
 export const rowsBelow = (
   table: Table,
   {row: head}: Header,
@@ -120,13 +132,16 @@ export const rowsBelow = (
   if (below.length === 0) {
     report.error('noRows', {}, head.number);
   }
+  const lastDataIndex = below
+    .map(row => isFooterRow(row, head))
+    .lastIndexOf(false);
   return below.filter((row, index) => {
     if (table.splitAt && filledWidth(row.cells) > head.cells.length) {
       const value = shorten(filledCells(row).slice(-2).join(','), 40);
       report.error('rowTooWide', {value}, row.number);
       return false;
     }
-    if (index > 0 && index === below.length - 1 && isTotalRow(row)) {
+    if (index > 0 && index > lastDataIndex) {
       skipRow(row, report);
       return false;
     }

@@ -123,7 +123,6 @@ export const toRoute = (draft: Draft, job: Job): ImportedRoute => {
     brought: {
       stops: draft.listsStops,
       fares: missing < total,
-      coordinates: stops.some(stop => typeof stop.lat === 'number'),
       radius: stops.some(stop => stop.radiusM !== undefined),
       code: Boolean(draft.code),
       name: Boolean(draft.name),
@@ -143,7 +142,6 @@ export const finishJob = (job: Job, read: ImportedRoute[]): ImportResult => {
     routes,
     groups: blocked ? [] : [...job.groups.values()],
     hasFares: routes.some(route => route.brought.fares),
-    hasCoordinates: routes.some(route => route.brought.coordinates),
     // A fare that could not be read has its own problem, and is not also missing.
     problems: blocked ? job.report.problems('faresMissing') : problems,
   };

@@ -16,7 +16,7 @@ describe.each(['square.csv', 'triangle.csv', 'pairs.csv'])('%s', file => {
   const clean = sample(file);
 
   test('gives the stops and each fare once', () => {
-    const {routes, problems, hasFares, hasCoordinates} = read(clean);
+    const {routes, problems, hasFares} = read(clean);
     expect(namesOf(routes[0])).toEqual([
       'Plaza',
       'Market Hall',
@@ -26,7 +26,7 @@ describe.each(['square.csv', 'triangle.csv', 'pairs.csv'])('%s', file => {
     expect(faresOf(routes[0])).toBe(
       '1-2:1300 1-3:1550 1-4:125000 2-3:1400 2-4:1700 3-4:1200',
     );
-    expect([problems, hasFares, hasCoordinates]).toEqual([[], true, false]);
+    expect([problems, hasFares]).toEqual([[], true]);
   });
 
   test.each(
@@ -73,6 +73,17 @@ test.each([
   'Stage,1,2,3 / A,,1,2 / B,1,,3 / C,2,3,',
   'No,Km,Stop,C,B,A / 1,0,A,2,1,0 / 2,4,B,3,0,1 / 3,9,C,0,3,2',
   'FARE (PHP),DESTINATION,ORIGIN / 3,C,B / 2,c,A / 1,b,a',
+  ',A,B,C / A,*,1,2 / B,1,*,3 / C,2,3,*',
+  '1,A / 2,1,B / 3,2,3,C',
+  'Stage / 1,A / 2,1,B / 3,2,3,C',
+  'KM / 0.0,A / 2.5,1,B / 9,2,3,C',
+  'No,Km,Stop / 1,0,A / 2,4,1,B / 3,9,2,3,C',
+  'No,Stage,, / 1,A,, / 2,B,1, / 3,C,2,3',
+  'A,0 / B,1,0 / C,2,3,0',
+  'A,- / B,1,- / C,2,3,-',
+  'From,To,Fare / A,B,1 / ,C,2 / B,C,3',
+  'From,To,Fare / A,B,1 / -do-,C,2 / B,C,3',
+  'S.No,Boarding Point,Dropping Point,Fare Rs. / 1,A,B,1 / 2,A,C,2 / 3,B,C,3',
 ])('reads %s', text => {
   const {routes, problems} = read(lines(text));
   expect(problems).toEqual([]);
@@ -84,6 +95,11 @@ test('keeps a return fare that differs, and a fare of 0', () => {
   expect(faresOf(read(lines(',A,B / A,,0 / B,2,')).routes[0])).toBe(
     '1-2:0 2-1:200',
   );
+});
+
+test('a row of distances under the stop names is not a stop', () => {
+  const [route] = read(lines(',A,B,C / Km,0,3,7 / A,,1,2 / B,,,3 / C')).routes;
+  expect(namesOf(route)).toEqual(['A', 'B', 'C']);
 });
 
 test('a loop names its first stop twice', () => {
@@ -117,6 +133,13 @@ test.each([
     'EUR, but your currency is PHP',
   ],
   ['From,To,Fare / A,B,1 / a,b,2', 'error fareConflict 3', 'row 2'],
+  ['From,To,Fare / ,B,1 / B,C,2', 'error cellEmpty 2', 'From'],
+  ['From,To,Fare / A,B,1 / A,, / B,C,2', 'error cellEmpty 3', 'To'],
+  [
+    'From,To,Fare / A,B,1 / Includes VAT,, / By J. Cruz',
+    'warning rowSkipped 3',
+    'Includes VAT',
+  ],
   ['From,To / A,B', 'error columnMissing 1', 'Fare'],
   ['From,To,Fare / "A,B,1 / B,C,2', 'error quoteUnclosed 2', 'quotation'],
   ['From,To,Fare / A,B,1 / A,C,2', 'warning orderGuessed 2', 'order'],

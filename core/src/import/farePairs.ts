@@ -19,6 +19,9 @@ interface NamedStop {
   order: number;
 }
 
+/** A From cell that repeats the one above. Merged cells are exported as empty. */
+const DITTO_CELL = /^("|〃|-do-|ditto)?$/i;
+
 /** Puts each "from" before its "to". Where that leaves a choice, the first named wins. */
 const placeStops = (
   named: NamedStop[],
@@ -68,8 +71,12 @@ const readRoute = (
   };
 
   let hasReturns = false;
+  let previousFrom: NamedStop | null = null;
   const rides = rows.flatMap(row => {
-    const from = stopIn(row, columns.from);
+    const isDitto = DITTO_CELL.test(cellAt(row, columns.from));
+    const from =
+      isDitto && previousFrom ? previousFrom : stopIn(row, columns.from);
+    previousFrom = from;
     const to = stopIn(row, columns.to);
     const amount = readFare(cellAt(row, columns.fare), row.number);
     if (!from || !to || from === to) {

@@ -1,5 +1,5 @@
 import type {Currency} from '../model';
-import {filledCells} from './cells';
+import {filledCells, filledWidth} from './cells';
 import {readGrid, withoutEmptyColumns} from './chart/grid';
 import type {Grid} from './chart/grid';
 import {findHeadedChart, headedGrid} from './chart/headed';
@@ -11,13 +11,28 @@ import {missingPairColumns, readFarePairs} from './farePairs';
 import {isNameList, isPlaceWord, readNameList} from './nameList';
 import type {Report} from './report';
 import {readStopList} from './stopList';
-import type {Table} from './types';
+import type {Row, Table} from './types';
 
 export interface Layout {
   /** Any column of text passes for a list of names, a sheet of notes too. */
   isGuess: boolean;
   read: (report: Report) => Draft[];
 }
+
+/** True for a triangular chart under a header row such as "No, Km, Stop". */
+const hasCellsBeyondHeader = (table: Table, header: Header): boolean =>
+  table.rows.some(
+    row => filledWidth(row.cells) > filledWidth(header.row.cells),
+  );
+
+/** If so, `row` is a title that names stops, such as "From, Plaza, To, Pier". */
+const isAboveCoordinateHeader = (row: Row, headers: Header[]): boolean =>
+  headers.some(
+    header =>
+      header.columns.lat !== undefined &&
+      header.columns.lng !== undefined &&
+      header.row.number > row.number,
+  );
 
 /** Tells what a table holds, trying the layouts with the surest signs first. */
 export const layoutOf = (table: Table, currency: Currency): Layout | null => {
@@ -41,19 +56,23 @@ export const layoutOf = (table: Table, currency: Currency): Layout | null => {
   }
   const rows = withoutEmptyColumns(table.rows);
   const headed = findHeadedChart(rows);
-  if (headed) {
+  if (headed && !isAboveCoordinateHeader(headed.head, headers)) {
     return chart(report => headedGrid(headed, table.title, report));
   }
   const stopHeaders = headers.filter(({columns}) => columns.stop !== undefined);
   const stops = stopHeaders.find(({row}) => filledCells(row).length > 1);
-  if (stops && knownColumns(stops) > 1) {
+  const triangle = findTriangle(rows);
+  if (
+    stops &&
+    knownColumns(stops) > 1 &&
+    !(triangle && hasCellsBeyondHeader(table, stops))
+  ) {
     return list(stops);
   }
   const partPairs = pairsLacking(1);
   if (partPairs) {
     return pairs(partPairs);
   }
-  const triangle = findTriangle(rows);
   if (triangle) {
     return chart(report => triangleGrid(triangle, table.title, report));
   }

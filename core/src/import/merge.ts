@@ -76,7 +76,6 @@ const broughtBy = (route: ImportedRoute | PackedRoute): Brought =>
     : {
         stops: true,
         fares: route.fares !== '',
-        coordinates: true,
         radius: true,
         code: true,
         name: true,

@@ -13,9 +13,7 @@ const read = text =>
   });
 
 test('a file holds several routes, with their groups', () => {
-  const {routes, groups, problems, hasFares, hasCoordinates} = read(
-    sample('stops.csv'),
-  );
+  const {routes, groups, problems, hasFares} = read(sample('stops.csv'));
   expect(groups).toMatchObject([
     {name: 'North', kind: 'depot'},
     {name: 'South'},
@@ -30,12 +28,13 @@ test('a file holds several routes, with their groups', () => {
     lng: 120.9901,
     radiusM: 200,
   });
-  expect([problems, hasFares, hasCoordinates]).toEqual([[], false, true]);
+  expect([problems, hasFares]).toEqual([[], false]);
 });
 
 test.each([
   'Stop,Lat,Lng / Plaza,14.5,-3.25 / Pier,14.625,-3.5',
   'Stops /  / STOP_NAME;LATITUDE;LONGITUDE / Plaza;14,5;−3,25 / ;; / Pier;14,625;-3,5',
+  'From,Plaza,To,Pier / Stop,Lat,Lng / Plaza,14.5,-3.25 / Pier,14.625,-3.5',
   'lon,lat,name,seq,notes / -3.5,14.625,Pier,10,end / -3.25,14.5,Plaza,9,',
   'Stop,Name,Coordinates / S1,Plaza,"14.5, -3.25" / S2,Pier,"14.625° N, 3.5° W"',
 ])('reads %s', text => {
@@ -62,6 +61,12 @@ test.each([
     'Plaza / Station, North / Pier',
     ['Plaza', 'Station, North', 'Pier'],
     ['warning readAsStop 2'],
+  ],
+  ['Sl. No.,Name of the Stop / 1,Plaza / 2,Pier', ['Plaza', 'Pier'], []],
+  [
+    'No,Stop / 1,Plaza / 2,Pier / By J. Cruz,',
+    ['Plaza', 'Pier'],
+    ['warning rowSkipped 4'],
   ],
   ['Station / Pier', ['Station', 'Pier'], ['warning readAsStop 1']],
   ['Line 5 /  / Plaza / Pier', ['Plaza', 'Pier'], ['warning rowSkipped 1']],

@@ -19,7 +19,6 @@ export interface Brought {
   /** Which stops the route has, and their order. A fare chart only names stops. */
   stops: boolean;
   fares: boolean;
-  coordinates: boolean;
   radius: boolean;
   code: boolean;
   name: boolean;
@@ -34,7 +33,6 @@ export interface ImportResult {
   routes: ImportedRoute[];
   groups: RouteGroup[];
   hasFares: boolean;
-  hasCoordinates: boolean;
   problems: Problem[];
 }
 

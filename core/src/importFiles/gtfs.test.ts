@@ -147,7 +147,7 @@ test("agencies become groups, and an agency's fare is for its own routes", async
 test('a feed may have no fares', async () => {
   expect(
     await read({'fare_attributes.txt': null, 'fare_rules.txt': null}),
-  ).toMatchObject({hasFares: false, hasCoordinates: true, problems: []});
+  ).toMatchObject({hasFares: false, problems: []});
 });
 
 test('another currency blocks the import, and both are named', async () => {

@@ -1,7 +1,8 @@
 import {FareMatrix, LIMITS} from '../../model';
 import type {Currency} from '../../model';
 import {createFareReader, isNoFare, looksLikeAmount} from '../amounts';
-import {cellAt, isNumber} from '../cells';
+import {cellAt, isNumber, nameKey} from '../cells';
+import {columnNamed} from '../columns';
 import {foldMirrors} from '../drafts';
 import type {Draft} from '../drafts';
 import type {Report} from '../report';
@@ -22,6 +23,13 @@ export const MOST_LABELS = LIMITS.stagesPerRoute * 2;
 
 export const isName = (cell: string): boolean =>
   !isNoFare(cell) && !isNumber(cell);
+
+const NON_FARE_HEADING =
+  /^(stage|kms?|dist|distance|miles|total|notes?|remarks?|comments?)(( in)? kms?)?$/;
+
+/** Whether `cell` labels a chart's stage numbers, distances, totals or notes. */
+export const isNonFareHeading = (cell: string): boolean =>
+  columnNamed(cell) === 'order' || NON_FARE_HEADING.test(nameKey(cell));
 
 /** Whether there are amounts among the cells, and more of them than of words. */
 export const mostlyAmounts = (cells: readonly string[]): boolean => {

@@ -4,7 +4,13 @@ import {TITLE_ROWS, columnNamed, skipRow} from '../columns';
 import {checkName, checkStageCount} from '../drafts';
 import type {Report} from '../report';
 import type {Row} from '../types';
-import {MOST_LABELS, SAMPLE, isName, mostlyAmounts} from './grid';
+import {
+  MOST_LABELS,
+  SAMPLE,
+  isName,
+  isNonFareHeading,
+  mostlyAmounts,
+} from './grid';
 import type {Grid} from './grid';
 
 interface Label {
@@ -20,8 +26,6 @@ export interface HeadedChart {
   body: Row[];
 }
 
-const ASIDE = /^(kms?|distance|miles|total|notes?|remarks?|comments?)( kms?)?$/;
-
 const chartAt = (head: Row, body: Row[], side: number): HeadedChart | null => {
   if (looksLikeAmount(cellAt(head, side))) {
     return null;
@@ -36,7 +40,7 @@ const chartAt = (head: Row, body: Row[], side: number): HeadedChart | null => {
     .filter(
       label =>
         isOnSide(label) ||
-        !(columnNamed(label.name) || ASIDE.test(nameKey(label.name))),
+        !(columnNamed(label.name) || isNonFareHeading(label.name)),
     );
   const isNumbered =
     top.length > 1 && top.every(({name}, index) => name === `${index + 1}`);
@@ -146,6 +150,7 @@ export const headedGrid = (
     const isStop =
       topKeys.has(nameKey(cellAt(row, side))) ||
       (!isTotalRow(row) &&
+        !isNonFareHeading(cellAt(row, side)) &&
         chart.top.some(({column}) => looksLikeAmount(cellAt(row, column))));
     if (!isStop) {
       skipRow(row, report);

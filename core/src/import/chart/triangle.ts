@@ -4,7 +4,13 @@ import {TITLE_ROWS, skipRow} from '../columns';
 import {checkName, checkStageCount} from '../drafts';
 import type {Report} from '../report';
 import type {Row} from '../types';
-import {MOST_LABELS, SAMPLE, isName, mostlyAmounts} from './grid';
+import {
+  MOST_LABELS,
+  SAMPLE,
+  isName,
+  isNonFareHeading,
+  mostlyAmounts,
+} from './grid';
 import type {Grid} from './grid';
 
 /** A chart with no header: each row names its stop on the diagonal. */
@@ -15,10 +21,15 @@ export interface Triangle {
   notes: Row[];
 }
 
+/** What charts hold for a ride from a stop to itself. */
+const isDiagonalFiller = (cell: string): boolean =>
+  isNoFare(cell) || /^0([.,]0+)?$/.test(cell);
+
 /** Where each row is a name and then one more fare, moves the names to the diagonal. */
 const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
   const isStep = (row: Row, index: number): boolean =>
-    filledWidth(row.cells) === left + index + 1 &&
+    filledWidth(row.cells) <= left + index + 2 &&
+    isDiagonalFiller(cellAt(row, left + index + 1)) &&
     isName(cellAt(row, left)) &&
     (index === 0 || looksLikeAmount(cellAt(row, left + index)));
   if (rows.length < 3 || !rows.slice(0, 3).every(isStep)) {
@@ -29,13 +40,24 @@ const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
       return row;
     }
     const cells = row.cells.filter((_, column) => column !== left);
-    cells.splice(left + index, 0, cellAt(row, left));
+    const fillerCount = isDiagonalFiller(cells[left + index] ?? '') ? 1 : 0;
+    cells.splice(left + index, fillerCount, cellAt(row, left));
     return {number: row.number, cells};
   });
 };
 
+/** The first stop's stage number or distance, in a column left of the chart. */
+const ORIGIN_NUMBER = /^(1\.?|0([.,]0+)?)$/;
+
 const triangleFrom = (written: Row[]): Triangle | null => {
-  const left = written[0]?.cells.findIndex(cell => !isNoFare(cell)) ?? 0;
+  const left =
+    written[0]?.cells.findIndex(
+      cell => !isNoFare(cell) && !ORIGIN_NUMBER.test(cell),
+    ) ?? -1;
+  // A heading above the stage numbers or distances lies on the diagonal too.
+  if (left < 0 || isNonFareHeading(cellAt(written[0], left))) {
+    return null;
+  }
   const rows = withNamesOnDiagonal(written, left);
   const isNamed = (row: Row, index: number): boolean =>
     isName(cellAt(row, left + index));
