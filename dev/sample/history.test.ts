@@ -14,7 +14,8 @@ import {
 import {getBankLink, seedPayments} from '../server/walletSeed';
 import {sendSampleHistory} from './history';
 
-const SEED_TIMEOUT_MS = 180_000;
+const SEED_TIMEOUT_MS = 120_000;
+const HISTORY_DAY_COUNT = 1;
 
 let server: TestServer;
 let adminToken: string;
@@ -34,6 +35,7 @@ beforeAll(async () => {
     apiUrl,
     SAMPLE_LOGINS,
     await getBankLink(walletSetup),
+    HISTORY_DAY_COUNT,
   );
 }, SEED_TIMEOUT_MS);
 

@@ -14,7 +14,7 @@ import {STAGE_MS, driveTrip, oneIn} from './historyTrip';
 import type {SampleBus, TripRecords} from './historyTrip';
 import {addWalletSales, sendBankCallback} from './historyWallet';
 
-const DAYS = 21;
+const DEFAULT_DAY_COUNT = 21;
 /** Each e-wallet sale costs two requests at startup, so only recent days have them. */
 const WALLET_DAY_COUNT = 7;
 const MANILA_OFFSET_MINUTES = 8 * 60;
@@ -70,6 +70,7 @@ const runBus = async (
   bankLink: BankLink,
   credentials: Credentials,
   index: number,
+  dayCount: number,
 ): Promise<void> => {
   const device = {
     id: randomBytes(6).toString('hex').toUpperCase(),
@@ -121,7 +122,7 @@ const runBus = async (
   };
 
   const today = localDay(Date.now(), MANILA_OFFSET_MINUTES);
-  for (let daysAgo = DAYS; daysAgo > 0; daysAgo--) {
+  for (let daysAgo = dayCount; daysAgo > 0; daysAgo--) {
     const day = shiftDay(today, -daysAgo);
     const firstMs = Date.parse(`${day}T05:30+08:00`) + randomInt(40) * 60_000;
     const isSunday = new Date(day).getUTCDay() === 0;
@@ -133,7 +134,7 @@ const runBus = async (
       ),
     );
     // Raises one serialGap flag and one fareMismatch flag.
-    const tickets = daysAgo === 2 ? (cashTrips[0]?.tickets ?? []) : [];
+    const tickets = daysAgo === 1 ? (cashTrips[0]?.tickets ?? []) : [];
     if (index === 1) {
       tickets.splice(4, 2);
     } else if (index === 2 && tickets[3]) {
@@ -159,16 +160,17 @@ const runBus = async (
   void sendHeartbeats(() => send({}));
 };
 
-/** Gives each login a phone that syncs three weeks of trips, and is then heard on an open one. */
+/** For each login, syncs `dayCount` past days of trips and one open trip from a new device. */
 export const sendSampleHistory = async (
   apiUrl: string,
   logins: Credentials[],
   bankLink: BankLink,
+  dayCount = DEFAULT_DAY_COUNT,
 ): Promise<void> => {
   const api = createApiClient(apiUrl);
   await Promise.all(
     logins.map((credentials, index) =>
-      runBus(api, bankLink, credentials, index),
+      runBus(api, bankLink, credentials, index, dayCount),
     ),
   );
 };
