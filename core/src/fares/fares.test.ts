@@ -31,6 +31,8 @@ test.each([
   ['child', 1700, 500, 'flat', null, 1200],
   ['child', 1700, 5000, 'flat', null, 0],
   ['concession', 1700, 20, 'percent', null, 1300],
+  ['concession', 120, 20, 'percent', null, 96],
+  ['concession', 120, 100, 'percent', null, 0],
   ['concession', 1700, 250, 'flat', 25, 1450],
   ['luggage', 1700, 750, 'flat', null, 750],
   ['luggage', 1700, 50, 'percent', null, 850],

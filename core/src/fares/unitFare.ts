@@ -68,10 +68,15 @@ export const unitFare = (
   }
   const step = pricing.roundingStep ?? wholeUnit(pricing.currency);
   const discounted = Math.max(0, adult * 100 - share);
+  if (type !== 'concession') {
+    return Math.min(adult, roundHalfUp(discounted, step));
+  }
   // A concession rounds down, so that a discount set by law is never short.
-  return type === 'concession'
-    ? roundDown(discounted, step)
-    : Math.min(adult, roundHalfUp(discounted, step));
+  const concessionFare = roundDown(discounted, step);
+  // The default step would make every fare below one whole unit free.
+  return concessionFare === 0 && pricing.roundingStep === null
+    ? roundDown(discounted, 1)
+    : concessionFare;
 };
 
 /** The ticket types that have a price. */
