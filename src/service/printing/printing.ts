@@ -145,13 +145,23 @@ export const createPrinting = (base: ServiceBase): Printing => {
     async printTestPage(typed = settings().template) {
       const template = printTemplateSchema.parse(typed);
       const {currency} = settings();
-      await queue.run({
-        handPaced: true,
-        print: (send, printer) =>
-          send(
-            testPageDocument({printer, currency, at: now()}, template, wording),
-          ),
-      });
+      const requestKey = JSON.stringify([
+        template,
+        ledger.head().device.printer,
+      ]);
+      await oncePerTap(requestKey, () =>
+        queue.run({
+          handPaced: true,
+          print: (send, printer) =>
+            send(
+              testPageDocument(
+                {printer, currency, at: now()},
+                template,
+                wording,
+              ),
+            ),
+        }),
+      );
     },
     sampleSlip: template =>
       saleSlipDocument(

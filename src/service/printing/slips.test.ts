@@ -139,6 +139,14 @@ test('a test page ends with the cutter bytes, and can try an unsaved template', 
   ]);
 });
 
+test('a double tap prints one test page', async () => {
+  const {phone, app} = await readyPhone();
+  await app.printing.printTestPage();
+  await phone.clock.advance(300);
+  await app.printing.printTestPage();
+  expect(await paperOf(phone)).toHaveLength(1);
+});
+
 describe('a reprint', () => {
   test('is the whole sale marked DUPLICATE, without its voided lines', async () => {
     const {phone, app} = await readyPhone();
