@@ -13,23 +13,16 @@ import {
   Screen,
   SearchField,
 } from '../../Components';
-import type {IconName} from '../../Components';
 import {useAppSelector, useBackButton} from '../../hooks';
 import {useListFromTop} from '../../hooks/useListFromTop';
 import {selectSettings} from '../../redux/catalogSlice';
+import {GROUP_ICONS} from '../Settings/groupIcons';
 import {RouteRow} from './RouteRow';
 import {indexRoutes} from './routeIndex';
 import type {FilledGroup} from './routeIndex';
 
 type Kind = RouteGroup['kind'];
 type Entry = FilledGroup | RouteSummary;
-
-const ICONS: Record<Kind, IconName> = {
-  depot: 'garage-variant',
-  location: 'map-marker-outline',
-  destination: 'flag-outline',
-  custom: 'folder-outline',
-};
 
 interface Props {
   routes: RouteSummary[];
@@ -123,7 +116,7 @@ export const RouteList = ({
         renderItem={({item}) =>
           'routes' in item ? (
             <ListRow
-              icon={ICONS[item.kind]}
+              icon={GROUP_ICONS[item.kind]}
               title={item.name}
               subtitle={t('routePicker.routeCount', {
                 count: item.routes.length,

@@ -6,9 +6,9 @@ import {
   useAppNavigation,
   useAppSelector,
   useLoader,
-  usePinGate,
   useServices,
 } from '../../hooks';
+import {useBehindPin} from '../../hooks/useBehindPin';
 import type {ScreenProps} from '../../Navigations/types';
 import {selectDevice} from '../../redux/ledgerSlice';
 import {TripForm} from './TripForm';
@@ -33,14 +33,11 @@ const NoRoutes = (): ReactNode => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {sync} = useServices();
-  const askForPin = usePinGate();
   const linked = useAppSelector(selectDevice).mode === 'linked';
   const checkAgain = useAction(() => sync.now());
-  const makeRoute = useAction(async () => {
-    if (await askForPin(t('routePicker.pinReason'))) {
-      navigation.navigate('RouteEditor', {});
-    }
-  });
+  const makeRoute = useBehindPin(t('routePicker.pinReason'), () =>
+    navigation.navigate('RouteEditor', {}),
+  );
   return (
     <EmptyState
       icon="routes"
@@ -59,7 +56,7 @@ const NoRoutes = (): ReactNode => {
           : {
               label: t('routePicker.makeRoute'),
               icon: 'plus',
-              onPress: makeRoute.run,
+              onPress: makeRoute,
             }
       }
     />
