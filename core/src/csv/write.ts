@@ -3,7 +3,10 @@ import Papa from 'papaparse';
 export type CsvValue = string | number | boolean | null | undefined;
 
 // What a spreadsheet would run as a formula. A plain negative number is not one.
-const FORMULA = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
+// The escapes are the full-width forms of = + - @. As literals, they would make
+// V8 store the whole server bundle at two bytes a character.
+const FORMULA =
+  /^(?!-\d+(\.\d+)?$)(\s*[=+\-@\uFF1D\uFF0B\uFF0D\uFF20]|[\t\r\n])/;
 
 // Without it, Excel reads UTF-8 in the system's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
