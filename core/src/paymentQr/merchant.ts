@@ -34,7 +34,7 @@ export interface Charge {
 export const notPaymentQr = (): Refusal =>
   new Refusal(
     'merchantQrUnreadable',
-    'This is not a payment QR: its text starts with 0002 or upi://pay',
+    'This is not a payment QR: its text must start with 0002 or upi://pay',
   );
 
 export const namesNoAccount = (): Refusal =>

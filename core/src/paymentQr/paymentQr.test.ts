@@ -216,6 +216,17 @@ describe("a merchant's code", () => {
   });
 
   test.each([
+    ['HTML-escaped ampersands', 'pa=bus@bank&amp;pn=Bay%20%231&amp;mc=4131'],
+    ['a raw space and number sign', 'pa=bus@bank&pn=Bay #1&mc=4131'],
+  ])('as a UPI link with %s gives the same charge', (_, query) => {
+    const expected = charge(
+      'upi://pay?pa=bus@bank&pn=Bay%20%231&mc=4131',
+      'INR',
+    );
+    expect(charge(`upi://pay?${query}`, 'INR')).toEqual(expected);
+  });
+
+  test.each([
     ['merchantQrUnreadable', 'https://example.com/pay'],
     ['merchantQrUnreadable', 'upi://pay?pa=bus@bank&pn=%E0%A4'],
     ['merchantQrDamaged', clean.slice(0, -10)],

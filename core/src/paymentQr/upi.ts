@@ -9,14 +9,21 @@ const REPLACED = ['am', 'mam', 'cu', 'tr', 'tn', 'tid', 'mode', 'sign'];
 
 export const isUpiLink = (text: string): boolean => LINK_START.test(text);
 
-/** The link's `name=value` pairs, still encoded as the bank wrote them. */
-const pairsOf = (link: string): string[] =>
-  link.replace(LINK_START, '').split('&').filter(Boolean);
+/**
+ * The link's percent-encoded `name=value` pairs. A raw space or `#` would end the
+ * query before the amount and reference. A link copied from HTML has `&amp;`.
+ */
+const getQueryPairs = (link: string): string[] =>
+  link
+    .replace(LINK_START, '')
+    .replace(/[ #]/g, encodeURIComponent)
+    .split(/&(?:amp;)?/)
+    .filter(Boolean);
 
 const nameOf = (pair: string): string => pair.replace(/=.*/, '').toLowerCase();
 
 const valueOf = (link: string, name: string): string => {
-  const pair = pairsOf(link).find(each => nameOf(each) === name) ?? '';
+  const pair = getQueryPairs(link).find(each => nameOf(each) === name) ?? '';
   try {
     return decodeURIComponent(pair.slice(name.length + 1).replace(/\+/g, ' '));
   } catch {
@@ -40,7 +47,7 @@ export const chargeUpi = (
   {ref, amount, currency}: Charge,
 ): string =>
   `upi://pay?${[
-    ...pairsOf(link).filter(pair => !REPLACED.includes(nameOf(pair))),
+    ...getQueryPairs(link).filter(pair => !REPLACED.includes(nameOf(pair))),
     `tr=${ref}`,
     `tn=${ref}`,
     `am=${plainAmount(amount, currency)}`,
