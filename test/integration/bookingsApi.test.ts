@@ -179,6 +179,13 @@ test('a passenger app books once for each request id, looks up and cancels', asy
   );
 });
 
+test('a request id cannot be reused for a second passenger', async () => {
+  await operator.book({requestId: 'order-7', passengerName: 'Liza Santos'});
+  await expect(
+    operator.book({requestId: 'order-7', passengerName: 'Ben Santos'}),
+  ).rejects.toMatchObject({code: 'requestIdTaken'});
+});
+
 test('a booking that no bus could honour is refused', async () => {
   for (const [code, changes] of [
     ['notFound', {routeId: 'route-9'}],

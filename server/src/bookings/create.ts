@@ -15,12 +15,16 @@ import {operatorToday} from './today';
 
 const RIDE_FIELDS = ['routeId', 'fromOrder', 'toOrder', 'travelDate'] as const;
 
-const madeBefore = async (
+const matchesRequest = (booking: BookingRow, request: NewBooking): boolean =>
+  RIDE_FIELDS.every(name => booking[name] === request[name]) &&
+  booking.passengerName === (request.passengerName ?? '');
+
+const findByRequestId = async (
   {db}: Deps,
   operatorId: string,
-  wanted: NewBooking,
+  request: NewBooking,
 ): Promise<BookingRow | undefined> => {
-  if (wanted.requestId === undefined) {
+  if (request.requestId === undefined) {
     return undefined;
   }
   const [booking] = await db
@@ -29,10 +33,10 @@ const madeBefore = async (
     .where(
       and(
         eq(bookings.operatorId, operatorId),
-        eq(bookings.requestId, wanted.requestId),
+        eq(bookings.requestId, request.requestId),
       ),
     );
-  if (booking && RIDE_FIELDS.some(name => booking[name] !== wanted[name])) {
+  if (booking && !matchesRequest(booking, request)) {
     throw taken(
       'requestIdTaken',
       'requestId',
@@ -45,14 +49,14 @@ const madeBefore = async (
 export const makeBooking = async (
   deps: Deps,
   operatorId: string,
-  wanted: NewBooking,
+  request: NewBooking,
 ): Promise<BookingRow> => {
-  const earlier = await madeBefore(deps, operatorId, wanted);
+  const earlier = await findByRequestId(deps, operatorId, request);
   if (earlier) {
     return earlier;
   }
   const {db, clock} = deps;
-  const {passengerName = '', requestId, email: _email, ...ride} = wanted;
+  const {passengerName = '', requestId, email: _email, ...ride} = request;
   const {route} = (await currentRoute(db, operatorId, ride.routeId)) ?? {};
   if (!route) {
     throw new HttpError(404, 'notFound', 'No such route');
@@ -88,5 +92,5 @@ export const makeBooking = async (
     .onConflictDoNothing()
     .returning();
   // Either the code was taken, or the same request has just been answered.
-  return booking ?? makeBooking(deps, operatorId, wanted);
+  return booking ?? makeBooking(deps, operatorId, request);
 };
