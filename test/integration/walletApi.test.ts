@@ -8,7 +8,7 @@ import {
   setMerchant,
 } from '@farestub/core/api/payments';
 import express from 'express';
-import {randomUUID} from 'node:crypto';
+import {createHmac, randomUUID} from 'node:crypto';
 import {startWallet} from '../../dev/server/wallet';
 import {SAMPLE_MERCHANT_QR, notifyPayment} from '../../dev/server/walletBank';
 import {listen} from '../../server/src/http/listen';
@@ -123,6 +123,32 @@ describe('the callback', () => {
     expect(await operator.outcomes()).toEqual([]);
 
     await notifyPayment(renewed, NOTICE);
+    expect(await statusOf()).toBe('paid');
+  });
+
+  test.each([
+    ['a plain body', ''],
+    ['a body with a byte order mark', '\uFEFF'],
+  ])('accepts %s signed with the documented HMAC', async (_, prefix) => {
+    await ask();
+    const {callbackUrl, callbackSecret} = operator.bank;
+    const body = prefix + JSON.stringify({format: 1, ...NOTICE});
+    const timestamp = String(Math.floor(Date.now() / 1000));
+    const key = Buffer.from(callbackSecret.replace('whsec_', ''), 'base64');
+    const signature = createHmac('sha256', key)
+      .update(`msg_1.${timestamp}.${body}`)
+      .digest('base64');
+
+    await fetch(callbackUrl, {
+      method: 'POST',
+      headers: {
+        'webhook-id': 'msg_1',
+        'webhook-timestamp': timestamp,
+        'webhook-signature': `v1,${signature}`,
+      },
+      body,
+    });
+
     expect(await statusOf()).toBe('paid');
   });
 

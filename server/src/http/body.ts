@@ -48,12 +48,15 @@ const assertFewContainers = (bytes: Buffer): void => {
   }
 };
 
+// Unlike `Buffer.toString`, it strips the byte order mark that Windows tools write.
+const utf8Decoder = new TextDecoder();
+
 export const parseJson = (bytes: Buffer): unknown => {
   if (bytes.length > MAX_CONTAINERS) {
     assertFewContainers(bytes);
   }
   try {
-    return JSON.parse(bytes.toString());
+    return JSON.parse(utf8Decoder.decode(bytes));
   } catch {
     throw new HttpError(400, 'malformed', 'The body is not valid JSON');
   }

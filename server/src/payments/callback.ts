@@ -33,6 +33,7 @@ export const assertFromBank = async (
     new Webhook(merchant.callbackSecret).verify(
       body,
       headers as Record<string, string>,
+      {jsonParse: false},
     );
   } catch (error) {
     throw error instanceof WebhookVerificationError
