@@ -9,6 +9,10 @@ export const reasonOf = (error: unknown): string => {
       .join('\n');
   }
   const {message, code} = unwrap(error) as NodeJS.ErrnoException;
+  // `readEnvironment` validates the other URLs. Only pg can parse this one.
+  if (code === 'ERR_INVALID_URL') {
+    return 'DATABASE_URL: Not a valid URL. Percent-encode any #, / or ? in the password';
+  }
   return isPassingFailure(error)
     ? `PostgreSQL cannot be reached (${message || code}). Check DATABASE_URL`
     : message;

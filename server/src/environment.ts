@@ -8,6 +8,20 @@ import {PORTAL_DIR} from './paths';
 
 const whole = (max: number) => z.coerce.number().int().min(1).max(max);
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const isValidTrustProxy = (value: number | string): boolean =>
+  typeof value === 'number' ||
+  value
+    .split(',')
+    .every(address => proxyAddressSchema.safeParse(address.trim()).success);
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
@@ -27,6 +41,10 @@ const environmentSchema = z
     MAIL_FROM: z.string().includes('@').optional(),
     TRUST_PROXY: z
       .union([z.string().regex(/^\d+$/).transform(Number), z.string()])
+      .refine(
+        isValidTrustProxy,
+        'Set it to a number of hops, or to comma-separated addresses and subnets',
+      )
       .default('loopback'),
     WORKERS: whole(64).default(1),
     POOL_SIZE: whole(200).default(DEFAULT_POOL_SIZE),

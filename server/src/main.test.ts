@@ -153,6 +153,11 @@ it('names a wrong setting and exits', async () => {
       {DATABASE_URL: line.url, SMTP_URL: 'smtp://mail.example'},
       /^PUBLIC_URL: /,
     ],
+    [{DATABASE_URL: line.url, TRUST_PROXY: 'true'}, /^TRUST_PROXY: /],
+    [
+      {DATABASE_URL: 'postgres://user:pass#word@127.0.0.1/db'},
+      /^DATABASE_URL: .*Percent-encode/,
+    ],
   ];
   for (const [variables, message] of cases) {
     const server = bundle.run(variables);
