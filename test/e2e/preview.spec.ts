@@ -1,3 +1,4 @@
+import {lineOfStops, testRoute} from '../support/routes';
 import {expect, test} from './support';
 
 test('the panel loads the sample, drives the bus and resets the phone', async ({
@@ -26,6 +27,15 @@ test('the panel loads the sample, drives the bus and resets the phone', async ({
   await Promise.all([page.waitForEvent('load'), panel('Reset phone').click()]);
   await expect(panel('Drive the route')).toBeDisabled();
   expect((await ledger()).device.mode).toBeNull();
+});
+
+test('ending the trip stops the drive', async ({phone, page}) => {
+  await phone.setUp({routes: [testRoute({stages: lineOfStops(40)})]});
+  const driveButton = page.getByRole('button', {name: 'Drive the route'});
+  await driveButton.click();
+  await expect(driveButton).toBeHidden();
+  await phone.run(({services}) => services.trips.end());
+  await expect(driveButton).toBeDisabled();
 });
 
 test('the network switch stands between phone and API, also after a relaunch', async ({

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {selectTrip} from '../../../src/redux/ledgerSlice';
 import type {Preview} from '../world';
 import {GpsControls} from './GpsControls';
 import {Switch, WorldSwitch} from './Switch';
@@ -13,6 +14,7 @@ export const Controls = (preview: Preview): ReactNode => {
     services,
     state => state.ledger.device.mode === 'linked',
   );
+  const tripId = useAppState(services, state => selectTrip(state)?.id);
   const [wallet, setWalletMode] = useWallet(linked);
   return (
     <>
@@ -34,7 +36,8 @@ export const Controls = (preview: Preview): ReactNode => {
         name="gps"
         title="GPS"
         modes={{on: 'On', off: 'Off', denied: 'Denied'}}>
-        <GpsControls {...preview} />
+        {/* Remounting cancels a drive, whose fixes would advance the next trip. */}
+        <GpsControls key={tripId} {...preview} />
       </WorldSwitch>
       <WorldSwitch
         world={world}
