@@ -55,6 +55,16 @@ test('acceptance 10: three wrong PINs lock the gate for 60 s', async ({
   await expect(phone.button('Lock Settings')).toBeVisible();
 });
 
+test('the PIN is accepted in Arabic digits', async ({phone}) => {
+  await phone.setUp({pin: true, trip: null});
+  await phone.openTab('Settings');
+  await enterPin(
+    phone,
+    TEST_PIN.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]),
+  );
+  await expect(phone.button('Lock Settings')).toBeVisible();
+});
+
 test('all PIN prompts share one failure counter', async ({phone}) => {
   await phone.setUp({pin: true});
   await nextStage(phone);
