@@ -67,12 +67,19 @@ export const routeRowSchema = routeDetailsSchema.extend({
 });
 export type RouteRow = z.infer<typeof routeRowSchema>;
 
+const routeListQuery = searchQuery.extend({
+  groupId: idField.optional(),
+  /** `none` selects the routes whose `hasFares` is false. */
+  fares: z.literal('none').optional(),
+});
+export type RouteListQuery = z.infer<typeof routeListQuery>;
+
 export const listRoutes = endpoint({
   method: 'GET',
   path: '/operator/routes',
   summary: 'Routes by code, searched by code and name',
   access: ['admin', 'apiKey'],
-  query: searchQuery.extend({groupId: idField.optional()}),
+  query: routeListQuery,
   response: pageOf(routeRowSchema),
 });
 

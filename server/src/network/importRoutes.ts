@@ -1,6 +1,6 @@
 import type {ImportCounts} from '@farestub/core/api/network';
 import {mergeRoute} from '@farestub/core/import';
-import {LIMITS} from '@farestub/core/model';
+import {LIMITS, hasFares} from '@farestub/core/model';
 import type {PackedRoute, RouteGroup} from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
 import {searchKey} from '@farestub/core/text';
@@ -11,7 +11,6 @@ import {currentSettings} from './history';
 import {
   assertGroupKnown,
   countRoutes,
-  hasFares,
   inBatches,
   isSameRoute,
   readRoutes,

@@ -64,6 +64,14 @@ it('lists routes in the order of their numbers, by search and by group', async (
   expect(await codes({page: 2, pageSize: 1})).toEqual(['R10']);
 });
 
+it('filters the route list to routes without fares', async () => {
+  await office.saveRoute({id: 'priced', fareMode: 'perStage'});
+  await office.saveRoute({id: 'unpriced', fareMode: 'matrix', fares: ''});
+  expect(
+    await office.ask(api.listRoutes, {query: {fares: 'none'}}),
+  ).toMatchObject({total: 1, items: [{id: 'unpriced'}]});
+});
+
 it('leaves no route in a group that does not exist', async () => {
   expect(await outcomeOf(office.saveRoute({groupId: 'north'}))).toBe(
     '422 groupUnknown',

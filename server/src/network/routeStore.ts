@@ -1,6 +1,10 @@
-import type {RouteRow, SavedRoute} from '@farestub/core/api/network';
-import type {Page, SearchQuery} from '@farestub/core/api/paging';
-import {LIMITS} from '@farestub/core/model';
+import type {
+  RouteListQuery,
+  RouteRow,
+  SavedRoute,
+} from '@farestub/core/api/network';
+import type {Page} from '@farestub/core/api/paging';
+import {LIMITS, hasFares} from '@farestub/core/model';
 import type {PackedRoute, RouteGroup} from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
 import {searchKey} from '@farestub/core/text';
@@ -23,9 +27,6 @@ export const inBatches = <Item>(items: readonly Item[]): Item[][] =>
   Array.from({length: Math.ceil(items.length / ROUTES_A_STATEMENT)}, (_, n) =>
     items.slice(n * ROUTES_A_STATEMENT, (n + 1) * ROUTES_A_STATEMENT),
   );
-
-export const hasFares = (route: PackedRoute): boolean =>
-  route.fareMode === 'perStage' || route.fares !== '';
 
 export const isSameRoute = (one: PackedRoute, other: PackedRoute): boolean =>
   isSame({...one, updatedAt: ''}, {...other, updatedAt: ''});
@@ -100,11 +101,14 @@ export const assertGroupKnown = (
 export const listRoutes = async (
   db: Queryable,
   operatorId: string,
-  query: SearchQuery & {groupId?: string},
+  query: RouteListQuery,
 ): Promise<Page<RouteRow>> => {
   const matches = and(
     eq(routes.operatorId, operatorId),
     query.groupId ? eq(routes.groupId, query.groupId) : undefined,
+    query.fares === 'none'
+      ? sql`not (${routes.summary} ->> 'hasFares')::boolean`
+      : undefined,
     holdsEveryWord(routes.searchText, query.search),
   );
   const rows = await db

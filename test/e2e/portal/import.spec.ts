@@ -215,7 +215,9 @@ test.describe('routes imported without fares', () => {
 
   test('raise a warning on Get started', async ({page}) => {
     await clickLink(page, 'Continue setting up');
-    await expect(page.getByText('Some routes have no fares')).toBeVisible();
+    await expect(
+      page.getByText('2 routes have no fares', {exact: true}),
+    ).toBeVisible();
   });
 });
 

@@ -1,4 +1,5 @@
 import {deleteRoute, importRoutes, saveRoute} from '@farestub/core/api/network';
+import {MAX_PAGE_SIZE} from '@farestub/core/api/paging';
 import {testRoute} from '../../support/routes';
 import {
   clickLink,
@@ -47,6 +48,25 @@ test.describe('the route list', () => {
     await expect(portal.row('L1998')).toBeVisible();
     await page.getByRole('searchbox').fill('l1217');
     await expect(page.getByRole('row')).toHaveText([/Code/, /L1217/]);
+  });
+
+  test('is opened from Get started with only the routes without fares', async ({
+    page,
+    portal,
+    fleet,
+  }) => {
+    const pricedRoutes = Array.from({length: MAX_PAGE_SIZE}, (_, index) =>
+      testRoute({id: `line-${index}`, code: `L${index}`}),
+    );
+    await fleet.asAdmin(importRoutes, {
+      body: {dryRun: false, groups: [], routes: pricedRoutes},
+    });
+    await fleet.publish(
+      testRoute({id: 'unpriced', code: 'Z9', fareMode: 'matrix'}),
+    );
+    await portal.signIn(fleet.operator, '/start');
+    await clickLink(page, 'Show routes without fares');
+    await expect(page.getByRole('row')).toHaveText([/Code/, /Z9/]);
   });
 });
 

@@ -1,6 +1,6 @@
 import {deleteRoute, getSettings, listRoutes} from '@farestub/core/api/network';
 import type {RouteRow} from '@farestub/core/api/network';
-import {Button, NativeSelect} from '@mantine/core';
+import {Button, Checkbox, NativeSelect} from '@mantine/core';
 import {
   IconFileImport,
   IconPlus,
@@ -21,7 +21,7 @@ import {
   confirm,
 } from '../../components';
 import type {Column} from '../../components';
-import {useFormat, useListQuery, useUrlParams} from '../../hooks';
+import {choiceOf, useFormat, useListQuery, useUrlParams} from '../../hooks';
 import {useAccount} from '../../session/account';
 import {FareSummary, RouteCode} from './RouteParts';
 import {groupOptions, routeTitle} from './labels';
@@ -49,8 +49,12 @@ const DeleteButton = ({route}: {route: RouteRow}): ReactNode => {
 export const RouteList = (): ReactNode => {
   const {counts} = useAccount();
   const {count} = useFormat();
-  const [{group: groupId}, setParams] = useUrlParams();
-  const routes = useRead(listRoutes, {query: {...useListQuery(), groupId}});
+  const [params, setParams] = useUrlParams();
+  const groupId = params.group;
+  const fares = choiceOf(['none'], params.fares);
+  const routes = useRead(listRoutes, {
+    query: {...useListQuery(), groupId, fares},
+  });
   const groups = useRead(getSettings, {}).data?.settings.groups ?? [];
 
   const columns: Column<RouteRow>[] = [
@@ -108,6 +112,16 @@ export const RouteList = (): ReactNode => {
           counts.routes > 0 && (
             <>
               <SearchInput label="Search code or name" />
+              <Checkbox
+                ml="auto"
+                label="Without fares"
+                checked={fares === 'none'}
+                onChange={event =>
+                  setParams({
+                    fares: event.currentTarget.checked ? 'none' : null,
+                  })
+                }
+              />
               {(groups.length > 0 || groupId) && (
                 <NativeSelect
                   aria-label="Group"
@@ -125,7 +139,7 @@ export const RouteList = (): ReactNode => {
         <PagedTable
           label="Routes"
           reading={routes}
-          isFiltered={groupId !== undefined}
+          isFiltered={groupId !== undefined || fares !== undefined}
           columns={columns}
           rowKey={route => route.id}
           actions={route => <DeleteButton route={route} />}

@@ -1,6 +1,5 @@
 import {getAccount} from '@farestub/core/api/account';
 import {listRoutes} from '@farestub/core/api/network';
-import {MAX_PAGE_SIZE} from '@farestub/core/api/paging';
 import {
   Alert,
   Badge,
@@ -77,10 +76,10 @@ export const GetStarted = (): ReactNode => {
   useRead(getAccount, {}, {everyMs: REFRESH_MS});
   const account = useAccount();
   const {routes, staff, devices} = account.counts;
-  const {data: routePage} = useRead(listRoutes, {
-    query: {page: 1, pageSize: MAX_PAGE_SIZE},
-  });
-  const hasUnpricedRoute = routePage?.items.some(route => !route.hasFares);
+  const {count} = useFormat();
+  const unpricedCount = useRead(listRoutes, {
+    query: {page: 1, pageSize: 1, fares: 'none'},
+  }).data?.total;
   const steps: Step[] = [
     {
       title: 'Add your routes and fares',
@@ -143,13 +142,23 @@ export const GetStarted = (): ReactNode => {
             {done} of {steps.length} done
           </Text>
         </Group>
-        {hasUnpricedRoute && (
-          <Alert color="yellow" title="Some routes have no fares" role="status">
-            A route sells no ticket until it has fares. Look for No fares under
-            Routes.
+        {unpricedCount !== undefined && unpricedCount > 0 && (
+          <Alert
+            color="yellow"
+            title={`${count(unpricedCount, 'route has', 'routes have')} no fares`}
+            role="status">
+            <Group justify="space-between" gap="xs">
+              A route sells no ticket until it has fares.
+              <Button
+                component={Link}
+                to="/routes?fares=none"
+                variant="default">
+                Show routes without fares
+              </Button>
+            </Group>
           </Alert>
         )}
-        {isSetUp(account) && routePage && !hasUnpricedRoute && (
+        {isSetUp(account) && unpricedCount === 0 && (
           <Alert color="green" title="Ready to sell" role="status">
             Start a trip on the phone, and the bus shows under Live fleet.
           </Alert>
