@@ -9,6 +9,7 @@ import {
   ticketSchema,
 } from '../model';
 import {because} from '../refusal';
+import {DAY_MS} from '../time';
 import {endpoint} from './endpoint';
 import {pageOf, pageQuery, searchQuery} from './paging';
 import {
@@ -28,8 +29,6 @@ export const MAX_REPORT_DAYS = 400;
 export const SILENT_AFTER_S = 5 * 60;
 /** After this long it leaves the live fleet. Its trip stays in the list of trips. */
 export const GONE_AFTER_S = 24 * 60 * 60;
-
-const DAY_MS = 86_400_000;
 
 /** Both days are included. A trip and all its tickets count on the trip's `day`. */
 export const periodQuery = z

@@ -1,5 +1,5 @@
 import type {Currency, Stop, Trip} from '../model';
-import {NO_TOTALS, addTotals} from './totals';
+import {sumTotals} from './totals';
 import type {Totals} from './totals';
 import {addStageTally, stageRows} from './tripFigures';
 import type {StageRow, StageTally, TripFigures} from './tripFigures';
@@ -51,7 +51,7 @@ export const salesReport = (
   trips: TripSummary[],
 ): SalesReport => ({
   currency,
-  totals: trips.reduce((sum, {totals}) => addTotals(sum, totals), NO_TOTALS),
+  totals: sumTotals(trips.map(({totals}) => totals)),
   byStage: sumStagesByName(trips),
   trips,
 });

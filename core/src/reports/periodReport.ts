@@ -6,7 +6,7 @@ import type {SalesReport, TripSummary} from './period';
 import {salesSections, ticketCount, tripSection} from './salesSections';
 import {fixedRows, sectionOf} from './sheet';
 import type {ReportSheet, Wording} from './sheet';
-import {NO_TOTALS, addTotals} from './totals';
+import {sumTotals} from './totals';
 import type {Totals} from './totals';
 
 export interface ReportPeriod extends Period {
@@ -66,9 +66,11 @@ export const periodReports = (
   return reports.map(sales => {
     const byDay = daysOf(period).map(day => ({
       day,
-      totals: sales.trips
-        .filter(({trip}) => trip.day === day)
-        .reduce((sum, {totals}) => addTotals(sum, totals), NO_TOTALS),
+      totals: sumTotals(
+        sales.trips
+          .filter(({trip}) => trip.day === day)
+          .map(({totals}) => totals),
+      ),
     }));
     const report = {...sales, period, byDay};
     return {...report, sheet: periodSheet(report, wording)};

@@ -41,11 +41,11 @@ export const addTally = (a: Tally, b: Tally, times = 1): Tally => ({
   amount: a.amount + b.amount * times,
 });
 
-const tallies = <Name extends string>(
+const createTallies = <Name extends string>(
   names: readonly Name[],
-  tallyOf: (name: Name) => Tally,
+  getTally: (name: Name) => Tally,
 ): Record<Name, Tally> =>
-  Object.fromEntries(names.map(name => [name, tallyOf(name)])) as Record<
+  Object.fromEntries(names.map(name => [name, getTally(name)])) as Record<
     Name,
     Tally
   >;
@@ -53,8 +53,8 @@ const tallies = <Name extends string>(
 export const NO_TOTALS: Totals = {
   sales: NO_TALLY,
   passengers: 0,
-  byPayment: tallies(PAYMENTS, () => NO_TALLY),
-  byType: tallies(TICKET_TYPES, () => NO_TALLY),
+  byPayment: createTallies(PAYMENTS, () => NO_TALLY),
+  byType: createTallies(TICKET_TYPES, () => NO_TALLY),
   expenses: 0,
   byExpenseType: [],
   voids: [],
@@ -63,41 +63,41 @@ export const NO_TOTALS: Totals = {
   mistakes: 0,
 };
 
-/** Joins the rows that share a name, keeping the order in which names first come. */
-export const mergeByName = <Row extends {name: string}>(
-  rows: Row[],
-  add: (a: Row, b: Row) => Row,
-): Row[] => {
-  const merged = new Map<string, Row>();
-  for (const row of rows) {
-    const held = merged.get(row.name);
-    merged.set(row.name, held ? add(held, row) : row);
+/** Sums the rows that share a name, in order of first occurrence, and omits zero sums. */
+const mergeAmounts = (rows: NamedAmount[]): NamedAmount[] => {
+  const amountsByName = new Map<string, number>();
+  for (const {name, amount} of rows) {
+    amountsByName.set(name, (amountsByName.get(name) ?? 0) + amount);
   }
-  return [...merged.values()];
+  return [...amountsByName]
+    .map(([name, amount]) => ({name, amount}))
+    .filter(row => row.amount !== 0);
 };
 
-const mergeAmounts = (rows: NamedAmount[]): NamedAmount[] =>
-  mergeByName(rows, (a, b) => ({
-    name: a.name,
-    amount: a.amount + b.amount,
-  })).filter(row => row.amount !== 0);
-
-export const addTotals = (a: Totals, b: Totals): Totals => ({
-  sales: addTally(a.sales, b.sales),
-  passengers: a.passengers + b.passengers,
-  byPayment: tallies(PAYMENTS, name =>
-    addTally(a.byPayment[name], b.byPayment[name]),
-  ),
-  byType: tallies(TICKET_TYPES, name =>
-    addTally(a.byType[name], b.byType[name]),
-  ),
-  expenses: a.expenses + b.expenses,
-  byExpenseType: mergeAmounts([...a.byExpenseType, ...b.byExpenseType]),
-  voids: [...a.voids, ...b.voids],
-  duplicates: a.duplicates + b.duplicates,
-  unprinted: a.unprinted + b.unprinted,
-  mistakes: a.mistakes + b.mistakes,
-});
+export const sumTotals = (addends: readonly Totals[]): Totals => {
+  const sumNumbers = (getNumber: (totals: Totals) => number): number =>
+    addends.reduce((sum, totals) => sum + getNumber(totals), 0);
+  const sumTallies = (getTally: (totals: Totals) => Tally): Tally =>
+    addends.reduce((sum, totals) => addTally(sum, getTally(totals)), NO_TALLY);
+  return {
+    sales: sumTallies(totals => totals.sales),
+    passengers: sumNumbers(totals => totals.passengers),
+    byPayment: createTallies(PAYMENTS, payment =>
+      sumTallies(totals => totals.byPayment[payment]),
+    ),
+    byType: createTallies(TICKET_TYPES, type =>
+      sumTallies(totals => totals.byType[type]),
+    ),
+    expenses: sumNumbers(totals => totals.expenses),
+    byExpenseType: mergeAmounts(
+      addends.flatMap(totals => totals.byExpenseType),
+    ),
+    voids: addends.flatMap(totals => totals.voids),
+    duplicates: sumNumbers(totals => totals.duplicates),
+    unprinted: sumNumbers(totals => totals.unprinted),
+    mistakes: sumNumbers(totals => totals.mistakes),
+  };
+};
 
 export const passengersOf = (ticket: Pick<Ticket, 'type' | 'qty'>): number =>
   ticket.type === 'luggage' ? 0 : ticket.qty;

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+export const DAY_MS = 86_400_000;
+
 export type PeriodKind = 'day' | 'week' | 'month';
 
 /** A run of calendar days, both ends included. */
@@ -33,10 +35,9 @@ export const periodOf = (kind: PeriodKind, day: string): Period => {
 };
 
 export const daysOf = ({from, to}: Period): string[] => {
-  // Parsing is moment's slowest step, so `from` is parsed once and cloned.
-  const firstDay = moment.utc(from);
-  const dayCount = moment.utc(to).diff(firstDay, 'days') + 1;
+  const firstDayMs = Date.parse(from);
+  const dayCount = (Date.parse(to) - firstDayMs) / DAY_MS + 1;
   return Array.from({length: dayCount}, (_, index) =>
-    dayOf(firstDay.clone().add(index, 'day')),
+    localDay(firstDayMs + index * DAY_MS, 0),
   );
 };

@@ -3,7 +3,7 @@ import {sumAmounts} from '@farestub/core/fares';
 import {PAYMENTS, TICKET_TYPES} from '@farestub/core/model';
 import {
   NO_FIGURES,
-  addTotals,
+  sumTotals,
   loadOf,
   netOf,
   stageRows,
@@ -130,9 +130,7 @@ test("in any order of arrival, with repeats, the server's records and totals equ
           query: {from: day, to: day, vehicleNo},
         });
         expect(reports.map(({totals}) => totals)).toEqual([
-          asReported(
-            onPhone.map(({figures}) => figures.totals).reduce(addTotals),
-          ),
+          asReported(sumTotals(onPhone.map(({figures}) => figures.totals))),
         ]);
         expect(await fleet.flags({kind: 'serialGap'})).toEqual([]);
       },
