@@ -10,6 +10,7 @@ import type {
   Ticket,
 } from '@farestub/core/model';
 import {
+  encodeDocument,
   reportDocument,
   saleSlipDocument,
   sampleSlip,
@@ -124,10 +125,26 @@ export const createPrinting = (base: ServiceBase): Printing => {
       }),
     );
 
-  if (ledger.head().device.printer) {
+  const createSampleDocument = (template: PrintTemplate): PrintDocument =>
+    saleSlipDocument(
+      sampleSlip(settings().currency, now(), wording),
+      template,
+      wording,
+    );
+
+  /** Initializes the lazy date formatters and transliteration tables, so that the first sale doesn't wait for them. */
+  const warmUpEncoder = (printer: PrinterSettings): void => {
+    encodeDocument(createSampleDocument(settings().template), printer);
+  };
+
+  const pairedPrinter = ledger.head().device.printer;
+  if (pairedPrinter) {
     noteStranded();
-    // The store shows a failure.
-    queue.run({}).catch(() => undefined);
+    // A connection failure is reported through the store.
+    queue
+      .run({})
+      .then(() => warmUpEncoder(pairedPrinter))
+      .catch(() => undefined);
   }
 
   return {
@@ -163,12 +180,7 @@ export const createPrinting = (base: ServiceBase): Printing => {
         }),
       );
     },
-    sampleSlip: template =>
-      saleSlipDocument(
-        sampleSlip(settings().currency, now(), wording),
-        template,
-        wording,
-      ),
+    sampleSlip: createSampleDocument,
     queuedSlips: limit => readQueuePage(ledger, limit),
     async printAll() {
       printAllBelow = ledger.head().nextSerial;
