@@ -10,7 +10,7 @@ const formatIn = (tag: string) =>
 test('an instant shows on its local day, and a day as it is', () => {
   const format = formatIn('en-PH');
   expect(format.dateTime('2027-01-07T22:00:00.000Z')).toMatch(
-    /^Jan 8, 2027 6:00\sAM$/,
+    /^Jan 8, 2027, 6:00\sAM$/,
   );
   expect(format.day('2027-01-07', 'long')).toBe('Thursday, January 7');
 });

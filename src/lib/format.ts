@@ -96,9 +96,7 @@ export const createFormat = (
     date: local,
     time: instant => local(instant, 'time'),
     dateTime: (instant, style) =>
-      // A bare day would run into the hour: Jan 8 4:06.
-      [local(instant, style), local(instant, 'time')].join(
-        style === 'dayMonth' ? ', ' : ' ',
-      ),
+      // Without the comma, the date's last digits read as part of the hour.
+      `${local(instant, style)}, ${local(instant, 'time')}`,
   };
 };

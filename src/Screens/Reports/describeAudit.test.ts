@@ -10,7 +10,7 @@ const CLOCK_CHANGE = {
   from: '2027-01-07T02:00:00.000Z',
   to: '2027-01-06T01:30:00.000Z',
 };
-const CLOCK_CHANGE_TEXT = 'From Jan 7, 2027 10:00 AM to Jan 6, 2027 9:30 AM';
+const CLOCK_CHANGE_TEXT = 'From Jan 7, 2027, 10:00 AM to Jan 6, 2027, 9:30 AM';
 
 const CASES = [
   [
