@@ -3,11 +3,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Currency} from '@farestub/core/model';
-import {listCurrencies, wholeUnit} from '@farestub/core/money';
+import {wholeUnit} from '@farestub/core/money';
 import {Button, Card, Text} from '../../Components';
 import {SPACE} from '../../constant';
 import {useFormat} from '../../hooks';
 import {CurrencySheet} from './CurrencySheet';
+import {listLocalizedCurrencies} from './localizedCurrencies';
 
 const EXAMPLE_FARE = 25;
 
@@ -21,7 +22,9 @@ export const CurrencyCard = ({currency, onChange}: Props): ReactNode => {
   const {t} = useTranslation();
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
-  const name = listCurrencies().find(({code}) => code === currency?.code)?.name;
+  const name = listLocalizedCurrencies(t).find(
+    ({code}) => code === currency?.code,
+  )?.name;
   const Container = currency ? Card : View;
   return (
     <Container style={styles.card}>

@@ -2,10 +2,11 @@ import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Currency} from '@farestub/core/model';
-import {currencyOf, listCurrencies} from '@farestub/core/money';
+import {currencyOf} from '@farestub/core/money';
 import {sortNaturally} from '@farestub/core/text';
 import {Icon, ListRow, Sheet} from '../../Components';
 import {SearchList, codeAndName} from '../Settings/SearchList';
+import {listLocalizedCurrencies} from './localizedCurrencies';
 
 interface Props {
   visible: boolean;
@@ -30,10 +31,10 @@ const CurrencyList = ({selected, onChoose, onClose}: Props): ReactNode => {
   const {t} = useTranslation();
   const currencies = useMemo(
     () =>
-      sortNaturally(listCurrencies(), ({code, name}) =>
+      sortNaturally(listLocalizedCurrencies(t), ({code, name}) =>
         code === selected ? '' : name,
       ),
-    [selected],
+    [selected, t],
   );
   return (
     <SearchList

@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {recordSchemas} from '@farestub/core/model';
 import {routeLabel} from '@farestub/core/reports';
 import {ListRow, Text} from '../../Components';
 import {SPACE} from '../../constant';
-import {useFormat} from '../../hooks';
+import {useConfirm, useFormat} from '../../hooks';
 import type {RefusedEntry} from '../../service/sync/sync';
 
-const madeAt = ({record, trip}: RefusedEntry): string | undefined => {
+const getTimestamp = ({record, trip}: RefusedEntry): string | undefined => {
   if ('issuedAt' in record) {
     return record.issuedAt;
   }
@@ -20,18 +21,33 @@ const madeAt = ({record, trip}: RefusedEntry): string | undefined => {
 export const RefusedRow = ({entry}: {entry: RefusedEntry}): ReactNode => {
   const {t} = useTranslation();
   const format = useFormat();
+  const confirm = useConfirm();
   const {kind, record, trip, reason} = entry;
-  const at = madeAt(entry);
+  const timestamp = getTimestamp(entry);
+  const title =
+    kind === 'tickets'
+      ? t('sync.ticket', {serial: record.serial})
+      : t(`sync.kinds.${kind}`);
+  // The server refuses a record that fails this schema or conflicts with a stored one.
+  const cause = recordSchemas[kind].safeParse(record).success
+    ? 'conflict'
+    : 'invalid';
+
+  const showServerReason = (): void =>
+    void confirm({
+      title,
+      message: t('sync.serverReason', {reason}),
+      icon: 'cloud-alert-outline',
+      confirmLabel: t('common.ok'),
+      cancelLabel: null,
+    });
+
   return (
     <View>
       <ListRow
-        title={
-          kind === 'tickets'
-            ? t('sync.ticket', {serial: record.serial})
-            : t(`sync.kinds.${kind}`)
-        }
+        title={title}
         subtitle={[
-          at && format.dateTime(at, 'dayMonth'),
+          timestamp && format.dateTime(timestamp, 'dayMonth'),
           trip && routeLabel(trip),
         ]
           .filter(Boolean)
@@ -41,13 +57,14 @@ export const RefusedRow = ({entry}: {entry: RefusedEntry}): ReactNode => {
             ? format.money(record.amount, trip.currency)
             : undefined
         }
+        onPress={showServerReason}
       />
       <Text
         variant="caption"
         weight="semiBold"
         color="danger"
         style={styles.reason}>
-        {reason}
+        {t(`sync.refusedReasons.${cause}`)}
       </Text>
     </View>
   );

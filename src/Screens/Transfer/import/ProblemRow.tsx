@@ -18,6 +18,15 @@ export const ProblemRow = ({
   row,
 }: Problem): ReactNode => {
   const {t} = useTranslation();
+  // A missing column is named by the importer. Other values are quoted from the file.
+  const values =
+    code === 'columnMissing'
+      ? {
+          column: t(`importRoutes.columns.${details.column}`, {
+            defaultValue: String(details.column),
+          }),
+        }
+      : details;
   return (
     <View accessible style={styles.row}>
       <Icon {...SEVERITY_ICONS[severity]} size={20} />
@@ -32,7 +41,7 @@ export const ProblemRow = ({
         <Text variant="label" weight="regular">
           {t(`importRoutes.problems.${code}`, {
             defaultValue: '',
-            replace: details,
+            replace: values,
           }) || message}
         </Text>
       </View>
