@@ -75,4 +75,3 @@ export const createFleet = async (server: TestServer) => {
 };
 
 export type TestFleet = Awaited<ReturnType<typeof createFleet>>;
-export type FleetPhone = Awaited<ReturnType<TestFleet['addPhone']>>;

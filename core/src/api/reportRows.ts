@@ -59,7 +59,6 @@ export const positionSchema = locationPingSchema.pick({
   lng: true,
   at: true,
 });
-export type Position = z.infer<typeof positionSchema>;
 
 export const tripRowSchema = tripSchema.extend({
   status: z.enum(['open', 'closed']),

@@ -8,6 +8,18 @@ export const lastDayOf = (first: string, months: number): string => {
   return next.slice(-2) === first.slice(-2) ? shiftDay(next, -1) : next;
 };
 
+/** The initial values of the form for a new pass: monthly, on all routes, from `today`. */
+export const createBlankPass = (id: string, today: string): Pass => ({
+  id,
+  number: '',
+  kind: 'monthly',
+  allRoutes: true,
+  routeIds: [],
+  validFrom: today,
+  validTo: lastDayOf(today, 1),
+  holderNote: '',
+});
+
 export type PassStanding = 'valid' | 'expired' | 'notYetValid';
 
 /** Both of a pass's days are inclusive. */

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dayField, passSchema} from '@farestub/core/model';
-import type {Pass} from '@farestub/core/model';
-import {lastDayOf} from '@farestub/core/passes';
+import {createBlankPass, lastDayOf} from '@farestub/core/passes';
 import {
   Button,
   Chip,
@@ -22,17 +21,6 @@ import {PassRoutes} from './PassRoutes';
 
 const TERMS_IN_MONTHS = [1, 3, 12];
 
-const blankPass = (id: string, today: string): Pass => ({
-  id,
-  number: '',
-  kind: 'monthly',
-  allRoutes: true,
-  routeIds: [],
-  validFrom: today,
-  validTo: lastDayOf(today, 1),
-  holderNote: '',
-});
-
 export const PassEditor = ({
   route,
   navigation,
@@ -42,7 +30,7 @@ export const PassEditor = ({
   const toast = useToast();
   const held = route.params.pass;
   const [pass] = useState(
-    () => held ?? blankPass(editing.newId(), ledger.today()),
+    () => held ?? createBlankPass(editing.newId(), ledger.today()),
   );
   const form = useAppForm({
     schema: passSchema,

@@ -1,7 +1,7 @@
 import {deletePass, getPass, listPasses} from '@farestub/core/api/network';
 import type {SavedPass} from '@farestub/core/api/network';
 import type {Pass} from '@farestub/core/model';
-import {lastDayOf, standingOf} from '@farestub/core/passes';
+import {createBlankPass, standingOf} from '@farestub/core/passes';
 import type {PassStanding} from '@farestub/core/passes';
 import {Badge} from '@mantine/core';
 import {IconId, IconPencil, IconTrash} from '@tabler/icons-react';
@@ -31,17 +31,8 @@ const STANDINGS: Record<PassStanding, ReactNode> = {
   expired: <Badge color="gray">Expired</Badge>,
 };
 
-const blankPass = (today: string): PassRecord => ({
-  pass: {
-    id: newId(),
-    number: '',
-    kind: 'monthly',
-    allRoutes: true,
-    routeIds: [],
-    validFrom: today,
-    validTo: lastDayOf(today, 1),
-    holderNote: '',
-  },
+const createBlankPassRecord = (today: string): PassRecord => ({
+  pass: createBlankPass(newId(), today),
   version: null,
   routes: [],
 });
@@ -93,7 +84,7 @@ export const Passes = (): ReactNode => {
       title="Passes"
       description="A pass covers one rider once a trip, at no charge. Phones check it without a connection."
       actions={
-        <AddButton onClick={() => setEditing(blankPass(today()))}>
+        <AddButton onClick={() => setEditing(createBlankPassRecord(today()))}>
           New pass
         </AddButton>
       }>
