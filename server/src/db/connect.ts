@@ -23,7 +23,8 @@ export const connect = (
     connectionString: url,
     max: poolSize,
     application_name: 'farestub',
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    // Every commit waits for the WAL flush, whatever the database's default.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c synchronous_commit=on',
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
