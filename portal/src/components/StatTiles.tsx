@@ -12,9 +12,11 @@ export interface Stat {
   tone?: ToneName;
 }
 
-/** Shrinks a long figure to its tile, so that no digit is cut off or wrapped. */
-const fitted = (value: string): string =>
-  `min(2rem, ${Math.floor(150 / value.length)}cqi)`;
+/** Returns one font size for all `stats`, at which the longest value fits its tile. */
+const getValueFontSize = (stats: Stat[]): string => {
+  const maxLength = Math.max(...stats.map(({value}) => value.length));
+  return `min(2rem, ${Math.floor(150 / maxLength)}cqi)`;
+};
 
 export const StatTiles = ({stats}: {stats: Stat[]}): ReactNode => (
   <SimpleGrid cols={{base: 2, sm: stats.length}} spacing="sm">
@@ -33,7 +35,7 @@ export const StatTiles = ({stats}: {stats: Stat[]}): ReactNode => (
           </Text>
           <IconDisc icon={icon} tone={tone} />
         </Group>
-        <Text fw={800} lh="2.5rem" style={{fontSize: fitted(value)}}>
+        <Text fw={800} lh="2.5rem" style={{fontSize: getValueFontSize(stats)}}>
           {value}
         </Text>
         {note && (
