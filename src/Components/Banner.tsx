@@ -18,12 +18,16 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle-outline',
 };
 
+const COMPACT_HEIGHT = 32;
+
 interface Props {
   title: string;
   message?: string;
   tone?: Tone;
   icon?: IconName;
   action?: Omit<Offer, 'icon'>;
+  /** A 32 dp strip with square corners. Its action keeps a full-size touch target. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +37,7 @@ export const Banner = ({
   tone = 'primary',
   icon,
   action,
+  compact,
   style,
 }: Props): ReactNode => {
   const {colors} = useTheme();
@@ -41,11 +46,21 @@ export const Banner = ({
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, {backgroundColor: colors[tint]}, style]}>
+      style={[
+        styles.banner,
+        compact && styles.compactBanner,
+        {backgroundColor: colors[tint]},
+        style,
+      ]}>
       <View style={[styles.stripe, {backgroundColor: colors[ink]}]} />
       <Icon name={icon ?? ICONS[tone]} size={20} color={ink} />
-      <View style={[styles.words, !action && styles.last]}>
-        <Text variant="label" color={ink}>
+      <View
+        style={[
+          styles.words,
+          compact && styles.compactWords,
+          !action && styles.last,
+        ]}>
+        <Text variant={compact ? 'small' : 'label'} color={ink}>
           {title}
         </Text>
         {message ? (
@@ -59,9 +74,9 @@ export const Banner = ({
           onPress={action.onPress}
           aria-busy={action.busy}
           disabled={action.disabled || action.busy}
-          style={styles.action}>
+          style={[styles.action, compact && styles.compactAction]}>
           <Text
-            variant="label"
+            variant={compact ? 'small' : 'label'}
             weight="extraBold"
             color={ink}
             align="center"
@@ -93,6 +108,17 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.tight,
     paddingRight: SPACE.gap,
     minWidth: SIZE.target,
+  },
+  compactBanner: {
+    minHeight: COMPACT_HEIGHT,
+    borderRadius: 0,
+    overflow: 'visible',
+    zIndex: 1,
+  },
+  compactWords: {paddingVertical: SPACE.tight},
+  compactAction: {
+    minHeight: SIZE.target,
+    marginVertical: (COMPACT_HEIGHT - SIZE.target) / 2,
   },
   link: {textDecorationLine: 'underline'},
 });

@@ -1,20 +1,27 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../Components';
+import {SPACE} from '../../constant';
 import {useAppNavigation, useAppSelector} from '../../hooks';
 import {
   selectAwaitingPrint,
   selectPrinterFault,
+  selectShowPrinterBanner,
 } from '../../redux/printerSlice';
 
-/** For while `selectShowPrinterBanner` holds. */
-export const PrinterBanner = (): ReactNode => {
+export const PrinterBanner = (): ReactNode =>
+  useAppSelector(selectShowPrinterBanner) && <VisibleBanner />;
+
+/** A separate component, so that the queue length is subscribed to only while it is shown. */
+const VisibleBanner = (): ReactNode => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const fault = useAppSelector(selectPrinterFault);
   const waiting = useAppSelector(selectAwaitingPrint);
   return (
     <Banner
+      compact
       tone={fault ? 'warning' : 'primary'}
       icon={fault ? 'printer-off-outline' : 'printer-outline'}
       title={t(`printer.banner.${fault ?? 'waiting'}`)}
@@ -25,6 +32,11 @@ export const PrinterBanner = (): ReactNode => {
             : t('printer.banner.check'),
         onPress: () => navigation.navigate('ReprintQueue'),
       }}
+      style={styles.banner}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: -SPACE.gap},
+});

@@ -8,9 +8,7 @@ import {
   useConfirm,
   useServices,
 } from '../../hooks';
-import {selectShowPrinterBanner} from '../../redux/printerSlice';
 import {saleEntered} from '../../redux/saleSlice';
-import {PrinterBanner} from '../Printing/PrinterBanner';
 import {LastSale} from './LastSale';
 import type {Journey} from './journey';
 
@@ -24,7 +22,6 @@ export const NoticeRow = ({journey}: {journey: Journey}): ReactNode => {
   const {clock, haptics} = useServices().ports;
   const overtaken = useAppSelector(state => state.sale.overtaken);
   const clockBehind = useAppSelector(state => state.ledger.clockBehind);
-  const printerNeedsCare = useAppSelector(selectShowPrinterBanner);
   const [clockNoted, setClockNoted] = useState(false);
 
   useEffect(() => {
@@ -71,5 +68,5 @@ export const NoticeRow = ({journey}: {journey: Journey}): ReactNode => {
       />
     );
   }
-  return printerNeedsCare ? <PrinterBanner /> : <LastSale journey={journey} />;
+  return <LastSale journey={journey} />;
 };

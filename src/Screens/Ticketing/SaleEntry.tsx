@@ -7,6 +7,7 @@ import type {PaidType} from '@farestub/core/fares';
 import {IconButton, Row} from '../../Components';
 import {SPACE} from '../../constant';
 import {themedStyles} from '../../hooks';
+import {PrinterBanner} from '../Printing/PrinterBanner';
 import {Destinations} from './Destinations';
 import {PayRow} from './PayRow';
 import {QuantitiesSheet} from './QuantitiesSheet';
@@ -35,6 +36,8 @@ export const SaleEntry = ({journey}: {journey: Journey}): ReactNode => {
         )}
       </Row>
       <Destinations journey={journey} />
+      {/* Below the list, so that showing it moves no tile or button. */}
+      <PrinterBanner />
       <View style={styles.dock}>
         <Steppers types={types} onType={setTyping} />
         <PayRow journey={journey} />

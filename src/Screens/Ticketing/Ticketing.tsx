@@ -7,6 +7,7 @@ import {TapShield} from '../../Components/overlay/TapShield';
 import {SPACE} from '../../constant';
 import {useAppSelector, useInView} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/types';
+import {PrinterBanner} from '../Printing/PrinterBanner';
 import {NoticeRow} from './NoticeRow';
 import {SaleEntry} from './SaleEntry';
 import {StageBar} from './StageBar';
@@ -31,16 +32,19 @@ export const Ticketing = ({
         {journey.stopsAfter(journey.trip.lockedBelowOrder).length > 0 ? (
           <SaleEntry journey={journey} />
         ) : (
-          <EmptyState
-            icon="flag-checkered"
-            tone="success"
-            title={t('ticketing.lastStage')}
-            message={t('ticketing.lastStageAdvice')}
-            action={{
-              label: t('ticketing.menu.endTrip'),
-              onPress: () => navigation.navigate('EndTrip'),
-            }}
-          />
+          <>
+            <EmptyState
+              icon="flag-checkered"
+              tone="success"
+              title={t('ticketing.lastStage')}
+              message={t('ticketing.lastStageAdvice')}
+              action={{
+                label: t('ticketing.menu.endTrip'),
+                onPress: () => navigation.navigate('EndTrip'),
+              }}
+            />
+            <PrinterBanner />
+          </>
         )}
       </View>
       <ReturnShield />
