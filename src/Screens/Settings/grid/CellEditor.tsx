@@ -32,8 +32,8 @@ export const CellEditor = ({
   const back = chart.fares.get(cell.toOrder, cell.fromOrder);
   const fare = own ?? back;
 
-  const name = (order: number): ReactNode => (
-    <Text weight="bold" numberOfLines={1} style={styles.name}>
+  const renderStopName = (order: number): ReactNode => (
+    <Text variant="label" weight="bold" numberOfLines={1} style={styles.name}>
       {stageName(stops, order)}
     </Text>
   );
@@ -42,11 +42,13 @@ export const CellEditor = ({
     <>
       <Row gap={SPACE.small} style={styles.heading}>
         <View accessible role="status" aria-live="polite" style={styles.words}>
-          <Row gap={SPACE.tight}>
-            {name(cell.fromOrder)}
-            <Icon name="arrow-right" size={16} color="muted" />
-            {name(cell.toOrder)}
-          </Row>
+          <View style={styles.ride}>
+            {renderStopName(cell.fromOrder)}
+            <Row gap={SPACE.tight} style={styles.name}>
+              <Icon name="arrow-right" size={16} color="muted" />
+              {renderStopName(cell.toOrder)}
+            </Row>
+          </View>
           <Text variant="caption" color="muted">
             {back === null
               ? t('fareGrid.bothWays')
@@ -97,7 +99,8 @@ export const CellEditor = ({
 const styles = StyleSheet.create({
   heading: {marginTop: -SPACE.small, marginBottom: -SPACE.tight},
   words: {flex: 1},
-  // With flexShrink, one long name would truncate a short one to its initial.
-  name: {maxWidth: '45%'},
+  // Names that do not fit on one line take a line each.
+  ride: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.tight},
+  name: {flexShrink: 1, maxWidth: '100%'},
   swap: {width: SIZE.button},
 });

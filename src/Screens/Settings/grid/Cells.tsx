@@ -57,7 +57,9 @@ export const Cell = memo(
         ) : (
           <>
             {mirrored && (
-              <Icon name="swap-horizontal" size={12} color="muted" />
+              <View style={styles.mirrorIcon}>
+                <Icon name="swap-horizontal" size={12} color="muted" />
+              </View>
             )}
             <Text
               variant={mirrored || fare.length > 7 ? 'caption' : 'label'}
@@ -124,9 +126,9 @@ const useStyles = themedStyles(colors => ({
     ...CELL,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: 2,
     paddingHorizontal: 2,
   },
+  mirrorIcon: {position: 'absolute', top: 2, right: SPACE.tight},
   diagonal: {backgroundColor: colors.quiet},
   selected: {
     backgroundColor: colors.primaryTint,

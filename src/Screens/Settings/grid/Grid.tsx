@@ -9,6 +9,7 @@ import type {Ride} from '@farestub/core/stages';
 import {Icon, Row, Text} from '../../../Components';
 import {SPACE} from '../../../constant';
 import {themedStyles, useFormat, useLatest} from '../../../hooks';
+import {createStopLabels} from '../../Ticketing/stopLabels';
 import {CELL, Cell, NAMES, StageName} from './Cells';
 import {useAxis} from './useAxis';
 import type {Chart} from './useChart';
@@ -27,6 +28,10 @@ export const Grid = memo(
     const styles = useStyles();
     const {plainMoney} = useFormat();
     const count = stops.length;
+    const stopLabels = useMemo(
+      () => createStopLabels(stops.map(({name}) => name)),
+      [stops],
+    );
     const [view, setView] = useState({width: NAMES.width, height: 0});
     const [row, column] = useMemo(
       () => [{order: cell.fromOrder}, {order: cell.toOrder}],
@@ -73,7 +78,7 @@ export const Grid = memo(
           key={order}
           of={of}
           order={order}
-          name={stageName(stops, order)}
+          name={stopLabels[order - 1] ?? ''}
           selected={order === chosen}
         />
       ));
