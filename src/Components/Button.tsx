@@ -55,6 +55,7 @@ export const Button = ({
         styles.button,
         styles[variant],
         compact && styles.compact,
+        compact && variant === 'ghost' && styles.compactGhost,
         busy && styles.busy,
         style,
       ]}>
@@ -141,8 +142,11 @@ const useStyles = themedStyles(colors => ({
     minHeight: SIZE.target,
     minWidth: SIZE.target,
     borderRadius: RADIUS.field,
-    paddingHorizontal: SPACE.gap,
+    paddingHorizontal: 10,
+    gap: 6,
   },
+  // Headers align a ghost button's label to the gutter with this padding.
+  compactGhost: {paddingHorizontal: SPACE.gap},
   iconButton: {
     width: SIZE.target,
     height: SIZE.target,

@@ -2,7 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {printerSettingsSchema} from '@farestub/core/model';
-import {Button, Screen, SegmentedTabs, SettingsGroup} from '../../Components';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  SegmentedTabs,
+  SettingsGroup,
+} from '../../Components';
 import {SPACE} from '../../constant';
 import {useAction, useAppSelector, useServices} from '../../hooks';
 import {selectPairedPrinter} from '../../redux/printerSlice';
@@ -34,7 +40,18 @@ export const PrinterSettings = (): ReactNode => {
           />
         )
       }>
-      <PrinterCard />
+      {printer ? (
+        <PrinterCard />
+      ) : (
+        <View>
+          <EmptyState
+            icon="printer-wireless"
+            tone="primary"
+            title={t('printer.intro')}
+            message={t('printer.introAdvice')}
+          />
+        </View>
+      )}
       <View style={styles.choice}>
         <PrinterChoice />
       </View>

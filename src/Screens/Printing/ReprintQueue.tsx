@@ -74,7 +74,6 @@ export const ReprintQueue = (): ReactNode => {
         />
       )}
       <Button
-        icon="printer-outline"
         label={t('reprintQueue.printAll')}
         busy={printingAll}
         onPress={printAll.run}
