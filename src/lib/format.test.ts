@@ -68,3 +68,8 @@ test.each([
     {seed: 1},
   );
 });
+
+test('a Spanish day period contains no breaking space', () => {
+  const format = createFormat('es-CO', numberMarksOf('es-CO'), () => 0);
+  expect(format.time('2027-01-07T06:14:00Z')).toMatch(/a\.[\u00A0\u202F]m\.$/);
+});

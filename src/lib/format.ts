@@ -66,7 +66,9 @@ export const createFormat = (
   // Hermes refuses some valid zone names, so the instant is shifted instead.
   const local = (instant: string, style: Style = 'medium'): string => {
     const epochMs = Date.parse(instant);
-    return inUtc(epochMs + utcOffsetMinutes(epochMs) * 60_000, style);
+    const text = inUtc(epochMs + utcOffsetMinutes(epochMs) * 60_000, style);
+    // A no-break space keeps the Spanish "a. m." on one line.
+    return style === 'time' ? text.replace('. ', '.\u00A0') : text;
   };
 
   return {

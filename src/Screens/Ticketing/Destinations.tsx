@@ -22,6 +22,8 @@ import {useBoardingOrder} from './useBoardingOrder';
 
 const HALF_GAP = 3;
 const MAX_LABEL_LINES = 4;
+/** A longer fare would touch the stage number, which then takes its own line. */
+const MAX_INLINE_FARE_LENGTH = 10;
 
 /** Returns the largest text variant in which `fareText` fits beside the stage number. */
 const getFareVariant = (fareText: string): TextProps['variant'] => {
@@ -113,7 +115,12 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
         }>
         {label}
       </Text>
-      <View style={styles.foot}>
+      <View
+        style={
+          price.length > MAX_INLINE_FARE_LENGTH
+            ? styles.stackedFoot
+            : styles.foot
+        }>
         <Text
           variant={getFareVariant(price)}
           weight={fare === null ? 'semiBold' : 'extraBold'}
@@ -124,7 +131,10 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
           {price}
         </Text>
         {fare !== null && (
-          <Text variant="small" color={chosen ? 'onPrimary' : 'muted'}>
+          <Text
+            variant="small"
+            align="right"
+            color={chosen ? 'onPrimary' : 'muted'}>
             {order}
           </Text>
         )}
@@ -153,5 +163,6 @@ const useStyles = themedStyles(colors => ({
   name: {lineHeight: 16},
   longName: {fontSize: 12, lineHeight: 14},
   foot: {flexDirection: 'row', alignItems: 'baseline'},
-  fare: {flex: 1},
+  stackedFoot: {flexDirection: 'column-reverse'},
+  fare: {flexGrow: 1, flexShrink: 1},
 }));
