@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const untransformed = names => [`/node_modules/(?!(${names.join('|')})/)`];
 
 // These ship only ES modules.
@@ -5,6 +7,8 @@ const ESM_PACKAGES = ['any-ascii', '@scure/base'];
 
 module.exports = {
   testTimeout: 60_000,
+  // The cap keeps the workers' connection pools under PostgreSQL's default limit of 100.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',

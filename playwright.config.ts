@@ -1,15 +1,15 @@
 import {defineConfig} from '@playwright/test';
+import {availableParallelism} from 'node:os';
 import {chromiumOptions} from './test/e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '**/*.spec.ts',
-  // A folder for each run, so that runs side by side keep their own results.
-  outputDir: `test-results/${(process.env.E2E_RUN ??= String(process.pid))}`,
   globalSetup: './test/e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: 1,
+  // Each worker runs a browser and a server. The cap bounds database connections.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   timeout: 60_000,
   expect: {timeout: 10_000},
   reporter: 'list',

@@ -1,10 +1,9 @@
 import {test as base, expect} from '@playwright/test';
 import type {BrowserContext} from '@playwright/test';
-import {join} from 'node:path';
 import {startServer} from '../../support/server';
 import type {TestServer} from '../../support/server';
 import {Phone} from './phone';
-import {buildSite, serveFolder} from './sites';
+import {serveDirectory} from './sites';
 
 export {Phone, expect};
 export {TEST_PIN} from './setUp';
@@ -17,9 +16,6 @@ interface Fixtures {
   /** `test.use({withPortal: true})` has the backend serve the portal, at `/portal/`. */
   withPortal: boolean;
 }
-
-const buildsOf = ({parallelIndex}: {parallelIndex: number}) =>
-  join(process.env.E2E_BUILDS!, String(parallelIndex));
 
 /** Does for a browser context what Vite's proxy does in development. */
 export const routeApi = (context: BrowserContext, apiUrl: string) =>
@@ -36,14 +32,12 @@ export const test = base.extend<Fixtures, {previewUrl: string}>({
   withPortal: [false, {option: true}],
 
   previewUrl: [
-    async ({browserName: _}, use, worker) => {
-      const site = await serveFolder(
-        await buildSite('preview', buildsOf(worker)),
-      );
+    async ({browserName: _}, use) => {
+      const site = await serveDirectory(process.env.E2E_PREVIEW_DIRECTORY!);
       await use(site.url);
       site.stop();
     },
-    {scope: 'worker', timeout: 180_000},
+    {scope: 'worker'},
   ],
 
   phone: async ({page, previewUrl}, use) => {
@@ -58,17 +52,12 @@ export const test = base.extend<Fixtures, {previewUrl: string}>({
     }
   },
 
-  backend: [
-    async ({context, withPortal}, use, testInfo) => {
-      const server = await startServer({
-        settings: withPortal
-          ? {portalDir: await buildSite('portal', buildsOf(testInfo))}
-          : {},
-      });
-      await routeApi(context, server.url);
-      await use(server);
-      await server.stop();
-    },
-    {timeout: 180_000},
-  ],
+  backend: async ({context, withPortal}, use) => {
+    const server = await startServer({
+      settings: withPortal ? {portalDir: process.env.E2E_PORTAL_DIRECTORY} : {},
+    });
+    await routeApi(context, server.url);
+    await use(server);
+    await server.stop();
+  },
 });

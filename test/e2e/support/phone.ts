@@ -114,12 +114,10 @@ export class Phone {
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({colorScheme});
       await this.page.waitForTimeout(300);
-      await this.screen
-        .owner()
-        .screenshot({
-          path: `${path}-${colorScheme}.png`,
-          style: 'iframe {border-radius: 0 !important}',
-        });
+      await this.screen.owner().screenshot({
+        path: `${path}-${colorScheme}.png`,
+        style: 'iframe {border-radius: 0 !important}',
+      });
     }
   }
 

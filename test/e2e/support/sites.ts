@@ -1,7 +1,6 @@
 import express from 'express';
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
@@ -13,30 +12,33 @@ const CONFIGS = {
   portal: 'portal/vite.config.ts',
 };
 
-/** Makes a production build under `folder`, unless it is there already. Resolves to its path. */
-export const buildSite = async (site: keyof typeof CONFIGS, folder: string) => {
-  const outDir = join(folder, site);
-  if (!existsSync(join(outDir, 'index.html'))) {
-    await promisify(execFile)(
-      process.execPath,
-      [
-        'node_modules/vite/bin/vite.js',
-        'build',
-        '--config',
-        CONFIGS[site],
-        '--outDir',
-        outDir,
-        '--logLevel',
-        'error',
-      ],
-      {cwd: ROOT, env: {...process.env, NODE_ENV: 'production'}},
-    );
-  }
-  return outDir;
+/** Makes a production build of `site` under `parentDirectory`, and resolves to its path. */
+export const buildSite = async (
+  site: keyof typeof CONFIGS,
+  parentDirectory: string,
+) => {
+  const outputDirectory = join(parentDirectory, site);
+  await promisify(execFile)(
+    process.execPath,
+    [
+      'node_modules/vite/bin/vite.js',
+      'build',
+      '--config',
+      CONFIGS[site],
+      '--outDir',
+      outputDirectory,
+      '--logLevel',
+      'error',
+    ],
+    {cwd: ROOT, env: {...process.env, NODE_ENV: 'production'}},
+  );
+  return outputDirectory;
 };
 
-export const serveFolder = async (folder: string) => {
-  const server = express().use(express.static(folder)).listen(0, '127.0.0.1');
+export const serveDirectory = async (directory: string) => {
+  const server = express()
+    .use(express.static(directory))
+    .listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
