@@ -54,12 +54,12 @@ test('the only open flags are one serial gap and one fare mismatch', async () =>
 });
 
 test('every e-wallet payment has its ticket', async () => {
-  const all = await server.call(listPayments, {}, adminToken);
-  const ticketed = await server.call(
+  const allPayments = await server.call(listPayments, {}, adminToken);
+  const ticketedPayments = await server.call(
     listPayments,
     {query: {outcome: 'ticketed'}},
     adminToken,
   );
-  expect(all.total).toBeGreaterThan(0);
-  expect(ticketed.total).toBe(all.total);
+  expect(allPayments.total).toBeGreaterThan(0);
+  expect(ticketedPayments.total).toBe(allPayments.total);
 });

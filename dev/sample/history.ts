@@ -126,11 +126,11 @@ const runBus = async (
     const day = shiftDay(today, -daysAgo);
     const firstMs = Date.parse(`${day}T05:30+08:00`) + randomInt(40) * 60_000;
     const isSunday = new Date(day).getUTCDay() === 0;
-    const cashTrips = Array.from({length: isSunday ? 4 : 6}, (_, run) =>
+    const cashTrips = Array.from({length: isSunday ? 4 : 6}, (_, tripIndex) =>
       driveTrip(
         bus,
-        {day, direction: run % 2 ? 'reverse' : 'forward'},
-        firstMs + run * HEADWAY_MS,
+        {day, direction: tripIndex % 2 ? 'reverse' : 'forward'},
+        firstMs + tripIndex * HEADWAY_MS,
       ),
     );
     // Raises one serialGap flag and one fareMismatch flag.

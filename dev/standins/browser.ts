@@ -54,7 +54,9 @@ export const createBrowserStandIns = (): BrowserStandIns => {
         openSettings: async () => void requests.settingsOpened++,
         keepScreenOn() {
           requests.isScreenKeptOn = true;
-          return () => void (requests.isScreenKeptOn = false);
+          return () => {
+            requests.isScreenKeptOn = false;
+          };
         },
       },
       locale: {

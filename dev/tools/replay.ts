@@ -3,8 +3,8 @@ import {createGeofence} from '@farestub/core/geofence';
 import {DEFAULT_RADIUS_M} from '@farestub/core/model';
 import {readPositionCsv} from './positionCsv';
 
-/** One line for each change of stage. */
-const replay = (directory: string): string[] => {
+/** Replays the fixes in `directory`, and returns one CSV line for each stage change. */
+const replayFixes = (directory: string): string[] => {
   const resolveFile = (name: string): string =>
     resolve(process.env.INIT_CWD ?? '.', directory, name);
   const stops = readPositionCsv(
@@ -22,7 +22,7 @@ const replay = (directory: string): string[] => {
     'forward',
   );
   const changes: string[] = [];
-  let current = 1;
+  let currentOrder = 1;
   for (const {epoch_s, lat, lng, accuracy_m} of readPositionCsv(
     resolveFile('fixes.csv'),
     'epoch_s',
@@ -31,10 +31,12 @@ const replay = (directory: string): string[] => {
     const sighting =
       lat === null || lng === null
         ? null
-        : geofence({lat, lng, accuracyM: accuracy_m ?? 0}, current);
+        : geofence({lat, lng, accuracyM: accuracy_m ?? 0}, currentOrder);
     if (sighting?.certainty === 'reached') {
-      current = sighting.order;
-      changes.push(`${directory},${epoch_s},${stops[current - 1]?.order}\n`);
+      currentOrder = sighting.order;
+      changes.push(
+        `${directory},${epoch_s},${stops[currentOrder - 1]?.order}\n`,
+      );
     }
   }
   return changes;
@@ -49,7 +51,7 @@ if (directories.length === 0) {
 }
 for (const directory of directories) {
   try {
-    process.stdout.write(replay(directory).join(''));
+    process.stdout.write(replayFixes(directory).join(''));
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);
     process.exitCode = 1;

@@ -11,18 +11,18 @@ import {listen} from './http/listen';
 import {createLogger} from './logger';
 import {deleteExpiredPings} from './sync/pingRetention';
 
-const SWEEP_EVERY_MS = 3_600_000;
+const CLEANUP_INTERVAL_MS = 3_600_000;
 const RESTART_AFTER_MS = 1000;
 
 const stopSignal = (): Promise<unknown> =>
   new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
-const runSweep = async (deps: Deps): Promise<void> => {
+const deleteExpiredRows = async (deps: Deps): Promise<void> => {
   try {
     await sweepExpired(deps);
     await deleteExpiredPings(deps);
   } catch (err) {
-    deps.logger.warn({err}, 'A sweep failed');
+    deps.logger.warn({err}, 'Deleting expired rows failed');
   }
 };
 
@@ -33,7 +33,10 @@ const serve = async (env: Environment): Promise<void> => {
   const app = createApp(deps);
   const listener = await listen(env.PORT, env.HOST);
   listener.mountApp(app);
-  const sweeper = setInterval(() => void runSweep(deps), SWEEP_EVERY_MS);
+  const cleanupTimer = setInterval(
+    () => void deleteExpiredRows(deps),
+    CLEANUP_INTERVAL_MS,
+  );
   const stopped = stopSignal();
   logger.info({port: listener.port}, 'Listening');
   if (!deps.mailer) {
@@ -43,7 +46,7 @@ const serve = async (env: Environment): Promise<void> => {
   }
 
   await stopped;
-  clearInterval(sweeper);
+  clearInterval(cleanupTimer);
   await listener.close();
   await db.$client.end();
   logger.info('Stopped');

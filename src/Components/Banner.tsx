@@ -56,8 +56,8 @@ export const Banner = ({
       <Icon name={icon ?? ICONS[tone]} size={20} color={ink} />
       <View
         style={[
-          styles.words,
-          compact && styles.compactWords,
+          styles.textContainer,
+          compact && styles.compactTextContainer,
           !action && styles.last,
         ]}>
         <Text variant={compact ? 'small' : 'label'} color={ink}>
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stripe: {width: 4, alignSelf: 'stretch'},
-  words: {flex: 1, paddingVertical: SPACE.small},
+  textContainer: {flex: 1, paddingVertical: SPACE.small},
   last: {paddingRight: SPACE.gap},
   action: {
     maxWidth: '40%',
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     overflow: 'visible',
     zIndex: 1,
   },
-  compactWords: {paddingVertical: SPACE.tight},
+  compactTextContainer: {paddingVertical: SPACE.tight},
   compactAction: {
     minHeight: SIZE.target,
     marginVertical: (COMPACT_HEIGHT - SIZE.target) / 2,

@@ -41,13 +41,13 @@ export const PinInput = ({
     if (checking) {
       return;
     }
-    const next = toAsciiDigits(typed).replace(/\D/g, '').slice(0, length);
-    setDigits(next);
-    if (next.length < length) {
+    const nextDigits = toAsciiDigits(typed).replace(/\D/g, '').slice(0, length);
+    setDigits(nextDigits);
+    if (nextDigits.length < length) {
       return;
     }
     try {
-      if ((await onComplete(next)) === false) {
+      if ((await onComplete(nextDigits)) === false) {
         Animated.sequence(SHAKE.map(x => glide(translateX, x, 50))).start();
       }
     } finally {

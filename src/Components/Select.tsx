@@ -59,7 +59,9 @@ export const Select = <Value extends OptionValue>({
       onFocus={() => setOpen(true)}
       onBlur={close}
       itemStyle={styles.items}
-      style={!wheel && [StyleSheet.absoluteFill, styles.items, styles.unseen]}>
+      style={
+        !wheel && [StyleSheet.absoluteFill, styles.items, styles.transparent]
+      }>
       {[...(chosen ? [] : [{value: '', label: shown}]), ...options].map(
         option => (
           <Picker.Item
@@ -109,6 +111,6 @@ export const Select = <Value extends OptionValue>({
 const useStyles = themedStyles(colors => ({
   items: {color: colors.text, backgroundColor: colors.card},
   // TalkBack skips a view whose opacity is 0.
-  unseen: {opacity: 0.01, width: '100%'},
+  transparent: {opacity: 0.01, width: '100%'},
   placeholder: {color: colors.muted},
 }));

@@ -42,14 +42,14 @@ test('sync transactions that name references in opposite orders do not deadlock'
   const storeBatches = createStore(server.db, reconcileBatches);
 
   // Both transactions wait for their first lock, and then resume together.
-  let results;
+  let resultsPromise;
   await server.db.transaction(async tx => {
     await lockReferences(tx, operator.id, [FIRST_REF, SECOND_REF]);
-    results = Promise.allSettled(groups.map(storeBatches));
+    resultsPromise = Promise.allSettled(groups.map(storeBatches));
     await until(async () => (await countBlockedSessions(tx)) === 2);
   });
 
-  expect((await results).map(({status}) => status)).toEqual([
+  expect((await resultsPromise).map(({status}) => status)).toEqual([
     'fulfilled',
     'fulfilled',
   ]);

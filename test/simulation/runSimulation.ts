@@ -105,8 +105,8 @@ export const runSimulation = async (
       random.forkStream('operator'),
     );
     const context = {backend, operator, counters};
-    for (let number = 1; number <= phoneCount; number++) {
-      const vehicleNo = `BUS-${number}`;
+    for (let deviceNumber = 1; deviceNumber <= phoneCount; deviceNumber++) {
+      const vehicleNo = `BUS-${deviceNumber}`;
       devices.push(
         createDevice(context, vehicleNo, random.forkStream(vehicleNo)),
       );

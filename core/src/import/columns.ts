@@ -121,22 +121,22 @@ const isFooterRow = (row: Row, headerRow: Row): boolean => {
 /** Returns the rows below the header, excluding repeated headers and trailing footer rows. */
 export const rowsBelow = (
   table: Table,
-  {row: head}: Header,
+  {row: headerRow}: Header,
   report: Report,
 ): Row[] => {
-  const below = table.rows.filter(
+  const bodyRows = table.rows.filter(
     row =>
-      row.number > head.number &&
-      head.cells.some((cell, index) => cell !== cellAt(row, index)),
+      row.number > headerRow.number &&
+      headerRow.cells.some((cell, index) => cell !== cellAt(row, index)),
   );
-  if (below.length === 0) {
-    report.error('noRows', {}, head.number);
+  if (bodyRows.length === 0) {
+    report.error('noRows', {}, headerRow.number);
   }
-  const lastDataIndex = below
-    .map(row => isFooterRow(row, head))
+  const lastDataIndex = bodyRows
+    .map(row => isFooterRow(row, headerRow))
     .lastIndexOf(false);
-  return below.filter((row, index) => {
-    if (table.splitAt && filledWidth(row.cells) > head.cells.length) {
+  return bodyRows.filter((row, index) => {
+    if (table.splitAt && filledWidth(row.cells) > headerRow.cells.length) {
       const value = shorten(filledCells(row).slice(-2).join(','), 40);
       report.error('rowTooWide', {value}, row.number);
       return false;

@@ -134,7 +134,7 @@ export const finishJob = (job: Job, read: ImportedRoute[]): ImportResult => {
   if (job.groups.size > LIMITS.groups) {
     job.report.error('tooManyGroups', {limit: LIMITS.groups});
   }
-  const problems = job.report.problems();
+  const problems = job.report.listProblems();
   const blocked = isBlocked({problems});
   const routes = blocked ? [] : read;
   job.options.onProgress?.(1);
@@ -143,7 +143,7 @@ export const finishJob = (job: Job, read: ImportedRoute[]): ImportResult => {
     groups: blocked ? [] : [...job.groups.values()],
     hasFares: routes.some(route => route.brought.fares),
     // A fare that could not be read has its own problem, and is not also missing.
-    problems: blocked ? job.report.problems('faresMissing') : problems,
+    problems: blocked ? job.report.listProblems('faresMissing') : problems,
   };
 };
 

@@ -35,7 +35,7 @@ export const importIntoRoute = (
         })
       : {route: null, problems: []};
   const problems = [
-    ...report.problems(),
+    ...report.listProblems(),
     ...merged.problems,
     ...own.filter(({code}) => isEmpty || code !== 'orderGuessed'),
   ];

@@ -25,7 +25,7 @@ const hasCellsBeyondHeader = (table: Table, header: Header): boolean =>
     row => filledWidth(row.cells) > filledWidth(header.row.cells),
   );
 
-/** If so, `row` is a title that names stops, such as "From, Plaza, To, Pier". */
+/** Whether `row` precedes a header with lat and lng, and so is a title such as "From, Plaza, To, Pier". */
 const isAboveCoordinateHeader = (row: Row, headers: Header[]): boolean =>
   headers.some(
     header =>

@@ -137,6 +137,6 @@ export const mergeRoute = (
       stages,
       fares: fares.pack(),
     },
-    problems: report.problems(),
+    problems: report.listProblems(),
   };
 };

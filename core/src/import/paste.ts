@@ -62,7 +62,7 @@ export const pasteFares = (
       }
     }),
   );
-  const [problem] = report.problems();
+  const [problem] = report.listProblems();
   if (problem) {
     throw new ImportRefusal(problem);
   }

@@ -135,7 +135,7 @@ export const planImport = async (
   // A route that exists keeps its own order of stops, so none was guessed.
   const adds = changes.some(({action}) => action === 'add');
   const problems = [
-    ...report.problems(),
+    ...report.listProblems(),
     ...result.problems.filter(({code}) => adds || code !== 'orderGuessed'),
   ];
   return isBlocked({problems})

@@ -38,7 +38,7 @@ export interface Report {
   /** The same collection, for problems in another file or sheet. */
   within: (source: string) => Report;
   /** Errors first. Warnings with code `omittedWarning` are neither listed nor counted. */
-  problems: (omittedWarning?: ProblemCode) => Problem[];
+  listProblems: (omittedWarning?: ProblemCode) => Problem[];
 }
 
 const isError = (problem: Problem): boolean => problem.severity === 'error';
@@ -89,15 +89,17 @@ export const createReport = (firstSource: string | null = null): Report => {
         }
         add(thrown.problem);
       },
-      problems: omittedWarning => {
+      listProblems: omittedWarning => {
         const problems = [
           ...listed.filter(isError),
           ...listed.filter(
             problem => !isError(problem) && problem.code !== omittedWarning,
           ),
         ];
-        const problemCount =
-          total - (counts.get(`warning${omittedWarning}`) ?? 0);
+        const omittedCount = omittedWarning
+          ? (counts.get(`warning${omittedWarning}`) ?? 0)
+          : 0;
+        const problemCount = total - omittedCount;
         if (problemCount > problems.length) {
           problems.push(warning('moreProblems', {total: problemCount}));
         }

@@ -23,7 +23,8 @@ const getQueryPairs = (link: string): string[] =>
 const nameOf = (pair: string): string => pair.replace(/=.*/, '').toLowerCase();
 
 const valueOf = (link: string, name: string): string => {
-  const pair = getQueryPairs(link).find(each => nameOf(each) === name) ?? '';
+  const pair =
+    getQueryPairs(link).find(candidate => nameOf(candidate) === name) ?? '';
   try {
     return decodeURIComponent(pair.slice(name.length + 1).replace(/\+/g, ' '));
   } catch {

@@ -1,4 +1,4 @@
-// Arabic, Persian, Devanagari, Bengali, Thai and Burmese.
+// The digit zero in Arabic, Persian, Devanagari, Bengali, Thai and Burmese.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
 
 /** Replaces the digits that a localized keypad types with 0-9. */

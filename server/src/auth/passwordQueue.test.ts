@@ -6,16 +6,16 @@ const createCheck = () => ({
   socket: {destroyed: false},
 });
 
-/** A queue with `checkCount` checks that stay pending until `release` is called. */
+/** A queue with `checkCount` checks that stay pending until `resolveChecks` is called. */
 const createBlockedQueue = checkCount => {
-  let release;
-  const result = new Promise(resolve => (release = () => resolve(true)));
+  let resolveChecks;
+  const result = new Promise(resolve => (resolveChecks = () => resolve(true)));
   const comparePassword = jest.fn(() => result);
   const verifyPassword = createPasswordQueue(comparePassword);
-  const pending = Promise.all(
+  const pendingChecks = Promise.all(
     Array.from({length: checkCount}, () => verifyPassword(createCheck())),
   );
-  return {verifyPassword, comparePassword, pending, release};
+  return {verifyPassword, comparePassword, pendingChecks, resolveChecks};
 };
 
 test('hashes at most three passwords concurrently', async () => {
@@ -32,19 +32,20 @@ test('rejects a check immediately when the queue is full', async () => {
 });
 
 test('accepts checks again after a full queue drains', async () => {
-  const {verifyPassword, pending, release} =
+  const {verifyPassword, pendingChecks, resolveChecks} =
     createBlockedQueue(MAX_PENDING_CHECKS);
-  release();
-  await pending;
+  resolveChecks();
+  await pendingChecks;
   expect(await verifyPassword(createCheck())).toBe(true);
 });
 
 test('skips the hash of a client that disconnected while queued', async () => {
-  const {verifyPassword, comparePassword, release} = createBlockedQueue(4);
+  const {verifyPassword, comparePassword, resolveChecks} =
+    createBlockedQueue(4);
   const check = createCheck();
   const result = verifyPassword(check);
   check.socket.destroyed = true;
-  release();
+  resolveChecks();
   await expect(result).rejects.toMatchObject({status: 503});
   expect(comparePassword).toHaveBeenCalledTimes(4);
 });

@@ -51,9 +51,9 @@ export const makeBooking = async (
   operatorId: string,
   request: NewBooking,
 ): Promise<BookingRow> => {
-  const earlier = await findByRequestId(deps, operatorId, request);
-  if (earlier) {
-    return earlier;
+  const existingBooking = await findByRequestId(deps, operatorId, request);
+  if (existingBooking) {
+    return existingBooking;
   }
   const {db, clock} = deps;
   const {passengerName = '', requestId, email: _email, ...ride} = request;

@@ -35,7 +35,7 @@ export const answerError =
     const {status, code, message, extras} = asHttpError(err);
     const path = getLoggedPath(request);
     if (response.headersSent || response.destroyed) {
-      logger.warn({err, path}, 'An answer was cut short');
+      logger.warn({err, path}, 'The response was aborted before completion');
       response.destroy();
       return;
     }

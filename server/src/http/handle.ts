@@ -43,9 +43,9 @@ export const handle = <Definition extends Endpoint>(
   return {
     endpoint,
     async serve(request, response, caller) {
-      const reading = body ? readBody(request, response) : NO_BODY;
+      const rawBodyPromise = body ? readBody(request, response) : NO_BODY;
       // A callback, so that `rawBody` can be collected while `answer` is pending.
-      const result = await reading.then(rawBody => {
+      const result = await rawBodyPromise.then(rawBody => {
         const validateBody =
           rawBody.length > DEFAULT_MAX_BODY_BYTES ? validateLarge : validate;
         return answer({

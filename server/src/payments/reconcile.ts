@@ -12,7 +12,7 @@ import {applyChecks} from './checks';
 import {judgePayment} from './judge';
 import {groupByRef, lockReferences, ticketsReferringTo} from './references';
 import {payments, receipts, ticketReferences} from './schema';
-import {citeEarlierSettlements} from './settlements';
+import {appendSettlementNotes} from './settlements';
 
 export const paymentOfReceipt = and(
   eq(payments.operatorId, receipts.operatorId),
@@ -24,7 +24,7 @@ const tripOfPayment = and(
   eq(trips.deviceKey, payments.deviceKey),
 );
 
-const deviceOfPayment = eq(devices.key, payments.deviceKey);
+const deviceJoinCondition = eq(devices.key, payments.deviceKey);
 
 // A phone with a backlog sends a closed trip's header before that trip's tickets.
 const isTripSynced = sql<boolean>`(${trips.status} = 'closed' and ${devices.backlog} = 0) is true`;
@@ -51,7 +51,7 @@ export const reconcilePayments = async (
         isTripSynced,
       })
       .from(payments)
-      .innerJoin(devices, deviceOfPayment)
+      .innerJoin(devices, deviceJoinCondition)
       .leftJoin(
         walletAttempts,
         and(
@@ -104,7 +104,7 @@ export const reconcilePayments = async (
       await tx.update(receipts).set({outcome}).where(inArray(receipts.id, ids));
     }
   }
-  const checks = await citeEarlierSettlements(
+  const checks = await appendSettlementNotes(
     tx,
     operatorId,
     verdicts.flatMap(verdict => verdict.checks),
@@ -184,7 +184,7 @@ export const reviewUnticketedMoney = async (
     .select({ref: payments.ref})
     .from(receipts)
     .innerJoin(payments, paymentOfReceipt)
-    .innerJoin(devices, deviceOfPayment)
+    .innerJoin(devices, deviceJoinCondition)
     .leftJoin(trips, tripOfPayment)
     .where(
       and(

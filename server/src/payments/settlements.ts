@@ -15,7 +15,7 @@ const getTransactionCause = ({details}: Check): string =>
  * before its phone synced. Appends that settlement to the message of each
  * `refundDue` for the same transaction, so that it is not refunded twice.
  */
-export const citeEarlierSettlements = async (
+export const appendSettlementNotes = async (
   tx: Queryable,
   operatorId: string,
   checks: Check[],
@@ -36,8 +36,9 @@ export const citeEarlierSettlements = async (
     );
   const settlements = new Map(rows.map(row => [row.cause, row.settled]));
   return checks.map(check => {
-    const settlement =
-      isRefundDue(check) && settlements.get(getTransactionCause(check));
+    const settlement = isRefundDue(check)
+      ? settlements.get(getTransactionCause(check))
+      : undefined;
     if (!settlement) {
       return check;
     }

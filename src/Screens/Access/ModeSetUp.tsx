@@ -34,10 +34,12 @@ export const ModeSetUp = ({Chooser, onModeChanged}: Props): ReactNode => {
     await session.link(apiUrl, credentials);
     onModeChanged?.('linked');
   });
-  const goStandalone = useAction(async (selectedCurrency: Currency) => {
-    await session.goStandalone(selectedCurrency);
-    onModeChanged?.('standalone');
-  });
+  const finishStandaloneSetUp = useAction(
+    async (selectedCurrency: Currency) => {
+      await session.goStandalone(selectedCurrency);
+      onModeChanged?.('standalone');
+    },
+  );
   const back = (): void => setMode(null);
 
   if (mode === null) {
@@ -49,7 +51,7 @@ export const ModeSetUp = ({Chooser, onModeChanged}: Props): ReactNode => {
     <GoStandalone
       currency={currency}
       onCurrency={setCurrency}
-      finishSetUp={goStandalone}
+      finishSetUp={finishStandaloneSetUp}
       onBack={back}
     />
   );

@@ -6,7 +6,7 @@ import {themedStyles} from '../../hooks';
 
 const MARK_SIZE = 115;
 
-/** Takes over from the system's launch screen, with the same colours and mark position. */
+/** Replaces the native launch screen, with the same colours and mark position. */
 export const Splash = (): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();

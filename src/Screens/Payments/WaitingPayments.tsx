@@ -39,7 +39,7 @@ const usePaidToast = (): void => {
     haptics.play('success');
     toast(
       t('wallet.paid', {
-        amount: words.money(sale.total),
+        amount: words.formatMoney(sale.total),
         ride: words.ride(sale),
       }),
       'success',
@@ -101,7 +101,7 @@ const Pill = ({payments}: {payments: WaitingPayment[]}): ReactNode => {
                   stop: words.getStopLabel(payment.sale.toOrder),
                 })}
                 subtitle={t(`wallet.phases.${phaseOf(payment)}`)}
-                value={words.money(payment.sale.total)}
+                value={words.formatMoney(payment.sale.total)}
                 onPress={() => open(payment)}
               />
             ))}

@@ -86,7 +86,7 @@ export const WalletPayment = ({
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit>
-          {sale && words.money(sale.total)}
+          {sale && words.formatMoney(sale.total)}
         </Text>
         <Text variant="label" color="muted" align="center" numberOfLines={2}>
           {sale && words.ride(sale)}

@@ -5,11 +5,11 @@ import {selectJourney} from '../Ticketing/journey';
 
 interface SaleWords {
   getStopLabel(order: number): string;
-  money(amount: number): string;
+  formatMoney(amount: number): string;
   ride(ride: Ride): string;
 }
 
-/** Amounts and stops as the open trip has them. */
+/** Returns formatters that use the open trip's currency and stop labels. */
 export const useSaleWords = (): SaleWords => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -18,7 +18,7 @@ export const useSaleWords = (): SaleWords => {
     journey?.stopAt(order).label ?? '';
   return {
     getStopLabel,
-    money: amount =>
+    formatMoney: amount =>
       journey ? format.money(amount, journey.tariff.currency) : '',
     ride: ({fromOrder, toOrder}) =>
       t('wallet.ride', {

@@ -20,7 +20,7 @@ export const Prompt = ({icon, title, message}: Props): ReactNode => {
   return (
     <View style={styles.prompt}>
       {!isKeyboardShown && <IconDisc name={icon} size={56} />}
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" style={styles.textContainer}>
         <Text role="heading" aria-level={2} variant="title" align="center">
           {title}
         </Text>
@@ -34,5 +34,5 @@ export const Prompt = ({icon, title, message}: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   prompt: {alignItems: 'center', gap: SPACE.gap, paddingVertical: SPACE.small},
-  words: {alignSelf: 'stretch', gap: SPACE.tight},
+  textContainer: {alignSelf: 'stretch', gap: SPACE.tight},
 });

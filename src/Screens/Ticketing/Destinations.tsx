@@ -118,8 +118,8 @@ const Tile = memo(({stop, fare, onChoose}: TileProps): ReactNode => {
       <View
         style={
           price.length > MAX_INLINE_FARE_LENGTH
-            ? styles.stackedFoot
-            : styles.foot
+            ? styles.stackedFooter
+            : styles.footer
         }>
         <Text
           variant={getFareVariant(price)}
@@ -162,7 +162,7 @@ const useStyles = themedStyles(colors => ({
   chosen: {backgroundColor: colors.primary, borderColor: colors.primary},
   name: {lineHeight: 16},
   longName: {fontSize: 12, lineHeight: 14},
-  foot: {flexDirection: 'row', alignItems: 'baseline'},
-  stackedFoot: {flexDirection: 'column-reverse'},
+  footer: {flexDirection: 'row', alignItems: 'baseline'},
+  stackedFooter: {flexDirection: 'column-reverse'},
   fare: {flexGrow: 1, flexShrink: 1},
 }));

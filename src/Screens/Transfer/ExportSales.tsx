@@ -52,8 +52,8 @@ export const ExportSales = (): ReactNode => {
   const {transfer, ledger} = useServices();
   const toast = useToast();
   const [selectedPreset, setSelectedPreset] = useState<Preset>('month');
-  const exportJob = useJob(async (watch, period: Period) => {
-    if (await transfer.exportSales(period, watch)) {
+  const exportJob = useJob(async (jobOptions, period: Period) => {
+    if (await transfer.exportSales(period, jobOptions)) {
       toast(t('exportSales.done'), 'success');
     }
   });
@@ -82,7 +82,7 @@ export const ExportSales = (): ReactNode => {
         exportJob.busy ? (
           <JobProgress
             label={t('exportSales.exporting')}
-            fraction={exportJob.fraction}
+            fraction={exportJob.progressFraction}
             onAbort={exportJob.abort}
           />
         ) : (

@@ -6,7 +6,7 @@ import {useSettingsLock} from '../../hooks/useSettingsLock';
 import type {JobOptions} from '../../service/transfer/progress';
 
 export interface Job<Args extends unknown[] = []> extends Action<Args> {
-  fraction: number;
+  progressFraction: number;
   /** The error of the last run, with its translated message. */
   failure: {message: string; error: unknown} | null;
   abort(): void;
@@ -21,7 +21,7 @@ export const useJob = <Args extends unknown[]>(
   task: (options: Required<JobOptions>, ...args: Args) => Promise<unknown>,
 ): Job<Args> => {
   const {withoutLocking} = useSettingsLock();
-  const [fraction, setFraction] = useState(0);
+  const [progressFraction, setProgressFraction] = useState(0);
   const [failure, setFailure] = useState<Job['failure']>(null);
   const abortController = useRef<AbortController | null>(null);
   useEffect(() => () => abortController.current?.abort(), []);
@@ -30,11 +30,11 @@ export const useJob = <Args extends unknown[]>(
     async (...args: Args) => {
       abortController.current = new AbortController();
       const {signal} = abortController.current;
-      setFraction(0);
+      setProgressFraction(0);
       setFailure(null);
       try {
         await withoutLocking(() =>
-          task({onProgress: setFraction, signal}, ...args),
+          task({onProgress: setProgressFraction, signal}, ...args),
         );
       } catch (error) {
         if (!isRefusal(error, 'transferAborted')) {
@@ -47,7 +47,7 @@ export const useJob = <Args extends unknown[]>(
 
   return {
     ...action,
-    fraction,
+    progressFraction,
     failure,
     abort: () => abortController.current?.abort(),
     clearFailure: () => setFailure(null),

@@ -35,7 +35,7 @@ const NoRoutes = (): ReactNode => {
   const {sync} = useServices();
   const linked = useAppSelector(selectDevice).mode === 'linked';
   const checkAgain = useAction(() => sync.now());
-  const makeRoute = useBehindPin(t('routePicker.pinReason'), () =>
+  const openRouteEditor = useBehindPin(t('routePicker.pinReason'), () =>
     navigation.navigate('RouteEditor', {}),
   );
   return (
@@ -56,7 +56,7 @@ const NoRoutes = (): ReactNode => {
           : {
               label: t('routePicker.makeRoute'),
               icon: 'plus',
-              onPress: makeRoute,
+              onPress: openRouteEditor,
             }
       }
     />

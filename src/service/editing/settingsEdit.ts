@@ -6,7 +6,7 @@ import {audit, isSame} from './edit';
 import type {Edit, Subject} from './edit';
 import {assertExpenseTypesUnused} from './inUse';
 
-export const SUBJECTS: Record<keyof Settings, Subject> = {
+export const AUDIT_SUBJECTS: Record<keyof Settings, Subject> = {
   currency: 'currency',
   roundingStep: 'rules',
   rules: 'rules',
@@ -78,7 +78,7 @@ export const settingsEdit = async (
   const subjects = settingsSchema
     .keyof()
     .options.filter(field => !isSame(before[field], settings[field]))
-    .map(field => SUBJECTS[field]);
+    .map(field => AUDIT_SUBJECTS[field]);
   return {
     settings,
     routes: await ungrouped(

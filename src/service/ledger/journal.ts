@@ -45,8 +45,8 @@ export interface Recovery {
 }
 
 const RECENT_ITEM = 'journal.recent';
-const getBulkyItem = (slot: number): string => `journal.bulky${slot}`;
-const getSegmentItem = (slot: number): string => `journal.segment${slot}`;
+const getBulkyItemName = (slot: number): string => `journal.bulky${slot}`;
+const getSegmentItemName = (slot: number): string => `journal.segment${slot}`;
 
 /**
  * A copy of the newest commits in the keychain. The store can lose those in a
@@ -86,7 +86,7 @@ export class Journal {
     }
     const bulky = await readPage(
       this.secrets,
-      getBulkyItem(manifest.bulkySlot),
+      getBulkyItemName(manifest.bulkySlot),
     );
     bulky.entries.forEach(entry => this.pages.bulky.set(entry.key, entry));
     recent.entries.forEach(entry => this.pages.recent.set(entry.key, entry));
@@ -105,10 +105,14 @@ export class Journal {
         .filter(({seq}) => seq > storedSeq)
         .map(({key, json}) => [key, json]),
     );
-    const lost = Math.max(0, manifest.afterSeq - storedSeq);
+    const lostCommitCount = Math.max(0, manifest.afterSeq - storedSeq);
     return writes.size === 0
       ? null
-      : {writes: [...writes], commits: manifest.seq - storedSeq - lost, lost};
+      : {
+          writes: [...writes],
+          commits: manifest.seq - storedSeq - lostCommitCount,
+          lost: lostCommitCount,
+        };
   }
 
   /** The newest commit that has been recorded. */
@@ -156,15 +160,15 @@ export class Journal {
   private async writePages(): Promise<void> {
     const {seq} = this;
     const recentEntries = [...this.pages.recent.values()];
-    const expired = this.listExpiredSegments();
-    const segments = this.segments.slice(expired.length);
-    const afterSeq = expired.at(-1)?.lastSeq ?? this.afterSeq;
+    const expiredSegments = this.listExpiredSegments();
+    const segments = this.segments.slice(expiredSegments.length);
+    const afterSeq = expiredSegments.at(-1)?.lastSeq ?? this.afterSeq;
     let {bulkySlot} = this;
     if (this.bulkySeq > this.flushedSeq) {
       bulkySlot = 1 - bulkySlot;
       await writePage(
         this.secrets,
-        getBulkyItem(bulkySlot),
+        getBulkyItemName(bulkySlot),
         this.pages.bulky.values(),
       );
     }
@@ -176,7 +180,7 @@ export class Journal {
     this.bulkySlot = bulkySlot;
     this.segments = segments;
     this.deleteEntriesThrough('bulky', afterSeq);
-    expired.forEach(({slot}) => this.expiredSlots.add(slot));
+    expiredSegments.forEach(({slot}) => this.expiredSlots.add(slot));
   }
 
   private listExpiredSegments(): Segment[] {
@@ -196,7 +200,7 @@ export class Journal {
     if (this.flushedSeq - lastSegmentSeq >= COMMITS_PER_SEGMENT) {
       await this.writeSegment();
     } else if (expiredSlot !== undefined) {
-      await this.secrets.remove(getSegmentItem(expiredSlot));
+      await this.secrets.remove(getSegmentItemName(expiredSlot));
       this.expiredSlots.delete(expiredSlot);
     }
   }
@@ -212,7 +216,7 @@ export class Journal {
     const entries = [...this.pages.recent.values()].filter(
       ({seq}) => seq <= lastSeq,
     );
-    await writePage(this.secrets, getSegmentItem(slot), entries);
+    await writePage(this.secrets, getSegmentItemName(slot), entries);
 
     const expiresAtMs = this.clock.monotonicMs() + RETENTION_MS;
     this.segments.push({slot, lastSeq, expiresAtMs});
@@ -232,7 +236,7 @@ export class Journal {
     const pages = await Promise.all(
       this.segments
         .filter(({lastSeq}) => lastSeq > storedSeq)
-        .map(({slot}) => readPage(this.secrets, getSegmentItem(slot))),
+        .map(({slot}) => readPage(this.secrets, getSegmentItemName(slot))),
     );
     return pages.flatMap(({entries}) => entries);
   }

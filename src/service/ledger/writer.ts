@@ -58,7 +58,7 @@ export class Writer {
     work: (tx: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
     const result = await this.runTransaction(work, tx => this.commit(tx));
-    // The commit stands without its copy. Paper and sync wait for `durable`.
+    // A failed journal write does not undo the commit. Printing and sync await `durable`.
     await this.durable().catch(() => undefined);
     return result;
   }

@@ -12,9 +12,9 @@ const server = serverForSuite({
   settings: {requestsPerMinute: REQUESTS_PER_MINUTE},
 });
 
-const repeatToLimit = (request: () => Promise<unknown>) =>
+const repeatToLimit = (sendRequest: () => Promise<unknown>) =>
   Promise.all(
-    Array.from({length: REQUESTS_PER_MINUTE}, () => outcomeOf(request())),
+    Array.from({length: REQUESTS_PER_MINUTE}, () => outcomeOf(sendRequest())),
   );
 
 const createThrottledPhone = async () => {

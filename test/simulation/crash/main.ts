@@ -31,14 +31,14 @@ const findFreePort = async () => {
   return listener.port;
 };
 
-/** Sends from all clients concurrently, and calls `crash` at acknowledgement number `batchCount`. */
+/** Sends from all clients concurrently, and calls `killTarget` at acknowledgement number `batchCount`. */
 const sendUntilCrash = async (
   clients: SyncClient[],
   batchCount: number,
-  crash: () => Promise<unknown>,
+  killTarget: () => Promise<unknown>,
 ) => {
   let acknowledgedCount = 0;
-  let crashed: Promise<unknown> | null = null;
+  let crashPromise: Promise<unknown> | null = null;
 
   const sendUntilFailure = async (client: SyncClient) => {
     try {
@@ -46,17 +46,17 @@ const sendUntilCrash = async (
         await client.sendBatch();
         acknowledgedCount++;
         if (acknowledgedCount === batchCount) {
-          crashed = crash();
+          crashPromise = killTarget();
         }
       }
     } catch (error) {
-      if (!crashed || error instanceof InvariantViolation) {
+      if (!crashPromise || error instanceof InvariantViolation) {
         throw error;
       }
     }
   };
   await Promise.all(clients.map(sendUntilFailure));
-  await crashed;
+  await crashPromise;
 };
 
 /** Runs before any retry, which could hide a loss. */
@@ -123,8 +123,8 @@ const runCrashes = async (postgres, server, db: Database) => {
     sumNumbers(clients.map(client => client.acknowledgedTickets.size));
 
   for (let index = 0; index < options.crashes; index++) {
-    const [targetName, crash] = targets[index % targets.length];
-    await sendUntilCrash(clients, random.nextInt(50, 250), crash);
+    const [targetName, killTarget] = targets[index % targets.length];
+    await sendUntilCrash(clients, random.nextInt(50, 250), killTarget);
     await postgres.ensureRunning();
     await server.ensureRunning();
     for (const client of clients) {

@@ -48,15 +48,17 @@ export const createPostgresCluster = async (port: number) => {
     ],
     processOptions,
   );
-  let running: {postmaster: ChildProcess; closed: Promise<unknown>} | null =
-    null;
+  let runningProcess: {
+    postmaster: ChildProcess;
+    closePromise: Promise<unknown>;
+  } | null = null;
 
   return {
     url: `postgres://farestub@127.0.0.1:${port}/postgres`,
 
     /** Resolves when crash recovery has finished. */
     async ensureRunning() {
-      if (running) {
+      if (runningProcess) {
         return;
       }
       const postmaster = spawn(
@@ -71,7 +73,7 @@ export const createPostgresCluster = async (port: number) => {
         processOptions,
       );
       // Its children inherit stderr, so `close` fires after the last of them exits.
-      running = {postmaster, closed: once(postmaster, 'close')};
+      runningProcess = {postmaster, closePromise: once(postmaster, 'close')};
       let log = '';
       postmaster.stderr.on('data', chunk => (log += chunk));
       await until(
@@ -87,7 +89,7 @@ export const createPostgresCluster = async (port: number) => {
     },
 
     async killProcesses() {
-      const {postmaster, closed} = running;
+      const {postmaster, closePromise} = runningProcess;
       // Each child has its own process group. Suspending the postmaster keeps their PIDs valid.
       postmaster.kill('SIGSTOP');
       try {
@@ -98,13 +100,13 @@ export const createPostgresCluster = async (port: number) => {
       } finally {
         postmaster.kill('SIGKILL');
       }
-      await closed;
-      running = null;
+      await closePromise;
+      runningProcess = null;
     },
 
     async dispose() {
-      running?.postmaster.kill('SIGQUIT');
-      await running?.closed;
+      runningProcess?.postmaster.kill('SIGQUIT');
+      await runningProcess?.closePromise;
       await rm(dataDirectory, {recursive: true});
     },
   };

@@ -9,10 +9,10 @@ export const createServerProcess = async (
 ) => {
   const bundle = await bundleServer();
   const api = createApiClient(`http://127.0.0.1:${port}`);
-  let running: ReturnType<typeof bundle.run> | null = null;
+  let runningProcess: ReturnType<typeof bundle.run> | null = null;
 
   const isHealthy = async () => {
-    const {child, output} = running;
+    const {child, output} = runningProcess;
     if (child.exitCode !== null) {
       throw new Error(
         `server exited with code ${child.exitCode}:\n${output()}`,
@@ -22,9 +22,9 @@ export const createServerProcess = async (
   };
 
   const killProcess = async () => {
-    running?.child.kill('SIGKILL');
-    await running?.exitCode;
-    running = null;
+    runningProcess?.child.kill('SIGKILL');
+    await runningProcess?.exitCode;
+    runningProcess = null;
   };
 
   return {
@@ -32,7 +32,7 @@ export const createServerProcess = async (
     killProcess,
     /** Restarts only after `killProcess`: the server must survive the loss of its database. */
     async ensureRunning() {
-      running ??= bundle.run({
+      runningProcess ??= bundle.run({
         DATABASE_URL: databaseUrl,
         HOST: '127.0.0.1',
         PORT: String(port),

@@ -21,15 +21,15 @@ export interface Triangle {
   notes: Row[];
 }
 
-/** What charts hold for a ride from a stop to itself. */
-const isDiagonalFiller = (cell: string): boolean =>
+/** Whether `cell` is a no-fare marker or zero, as for a ride from a stop to itself. */
+const isDiagonalPlaceholder = (cell: string): boolean =>
   isNoFare(cell) || /^0([.,]0+)?$/.test(cell);
 
 /** Where each row is a name and then one more fare, moves the names to the diagonal. */
 const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
   const isStep = (row: Row, index: number): boolean =>
     filledWidth(row.cells) <= left + index + 2 &&
-    isDiagonalFiller(cellAt(row, left + index + 1)) &&
+    isDiagonalPlaceholder(cellAt(row, left + index + 1)) &&
     isName(cellAt(row, left)) &&
     (index === 0 || looksLikeAmount(cellAt(row, left + index)));
   if (rows.length < 3 || !rows.slice(0, 3).every(isStep)) {
@@ -40,8 +40,10 @@ const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
       return row;
     }
     const cells = row.cells.filter((_, column) => column !== left);
-    const fillerCount = isDiagonalFiller(cells[left + index] ?? '') ? 1 : 0;
-    cells.splice(left + index, fillerCount, cellAt(row, left));
+    const placeholderCount = isDiagonalPlaceholder(cells[left + index] ?? '')
+      ? 1
+      : 0;
+    cells.splice(left + index, placeholderCount, cellAt(row, left));
     return {number: row.number, cells};
   });
 };
@@ -49,16 +51,16 @@ const withNamesOnDiagonal = (rows: Row[], left: number): Row[] => {
 /** The first stop's stage number or distance, in a column left of the chart. */
 const ORIGIN_NUMBER = /^(1\.?|0([.,]0+)?)$/;
 
-const triangleFrom = (written: Row[]): Triangle | null => {
+const triangleFrom = (sourceRows: Row[]): Triangle | null => {
   const left =
-    written[0]?.cells.findIndex(
+    sourceRows[0]?.cells.findIndex(
       cell => !isNoFare(cell) && !ORIGIN_NUMBER.test(cell),
     ) ?? -1;
   // A heading above the stage numbers or distances lies on the diagonal too.
-  if (left < 0 || isNonFareHeading(cellAt(written[0], left))) {
+  if (left < 0 || isNonFareHeading(cellAt(sourceRows[0], left))) {
     return null;
   }
-  const rows = withNamesOnDiagonal(written, left);
+  const rows = withNamesOnDiagonal(sourceRows, left);
   const isNamed = (row: Row, index: number): boolean =>
     isName(cellAt(row, left + index));
   const end = rows

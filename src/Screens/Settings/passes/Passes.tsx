@@ -74,10 +74,10 @@ export const Passes = ({navigation}: ScreenProps<'Passes'>): ReactNode => {
 const PassRow = ({pass, onPress}: {pass: Pass; onPress(): void}): ReactNode => {
   const {t} = useTranslation();
   const {day} = useFormat();
-  const standing = standingOf(pass, useServices().ledger.latestDay());
-  const expired = standing === 'expired';
+  const validityStatus = standingOf(pass, useServices().ledger.latestDay());
+  const isExpired = validityStatus === 'expired';
   const term =
-    standing === 'notYetValid'
+    validityStatus === 'notYetValid'
       ? t('passes.starts', {day: day(pass.validFrom)})
       : t('passes.ends', {day: day(pass.validTo)});
   return (
@@ -85,10 +85,12 @@ const PassRow = ({pass, onPress}: {pass: Pass; onPress(): void}): ReactNode => {
       icon={
         pass.kind === 'monthly' ? 'calendar-month-outline' : 'school-outline'
       }
-      tone={expired ? 'neutral' : 'primary'}
+      tone={isExpired ? 'neutral' : 'primary'}
       title={pass.number}
       subtitle={[term, pass.holderNote].filter(Boolean).join('\n')}
-      trailing={expired && <Badge tone="danger" label={t('passes.expired')} />}
+      trailing={
+        isExpired && <Badge tone="danger" label={t('passes.expired')} />
+      }
       onPress={onPress}
     />
   );

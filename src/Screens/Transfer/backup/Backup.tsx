@@ -47,15 +47,15 @@ const BackupActions = ({
     transfer.getIncompleteRestoreFileName,
     [],
   );
-  const saveJob = useJob(async watch => {
+  const saveJob = useJob(async jobOptions => {
     validateJob.clearFailure();
-    if (await transfer.saveBackup(watch)) {
+    if (await transfer.saveBackup(jobOptions)) {
       toast(t('backup.saved'), 'success');
     }
   });
-  const validateJob = useJob(async watch => {
+  const validateJob = useJob(async jobOptions => {
     saveJob.clearFailure();
-    onValidated(await transfer.pickBackup(watch));
+    onValidated(await transfer.pickBackup(jobOptions));
   });
   const activeJob = [saveJob, validateJob].find(({busy}) => busy);
   const failure = saveJob.failure ?? validateJob.failure;
@@ -67,7 +67,7 @@ const BackupActions = ({
         activeJob ? (
           <JobProgress
             label={t(saveJob.busy ? 'backup.saving' : 'backup.checking')}
-            fraction={activeJob.fraction}
+            fraction={activeJob.progressFraction}
             onAbort={activeJob.abort}
           />
         ) : (

@@ -42,8 +42,8 @@ export const Restore = ({backup, onBack}: Props): ReactNode => {
   const haptics = useHaptics();
   const isTripOpen = useAppSelector(state => selectTrip(state) !== null);
   const [result, setResult] = useState<RestoreResult | null>(null);
-  const {run, busy, fraction, failure} = useJob(async watch => {
-    setResult(await backup.restore(watch));
+  const {run, busy, progressFraction, failure} = useJob(async jobOptions => {
+    setResult(await backup.restore(jobOptions));
     haptics.play('success');
   });
   useBackButton(onBack, !result);
@@ -59,7 +59,7 @@ export const Restore = ({backup, onBack}: Props): ReactNode => {
         busy ? (
           <JobProgress
             label={t('backup.review.restoring')}
-            fraction={fraction}
+            fraction={progressFraction}
             onAbort={onBack}
           />
         ) : (

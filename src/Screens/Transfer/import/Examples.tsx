@@ -8,7 +8,7 @@ import {themedStyles} from '../../../hooks';
 
 const LAYOUTS = ['stops', 'chart', 'pairs'] as const;
 
-/** Renders an example of option supported layout as a table. */
+/** Renders an example of each supported layout as a table. */
 export const Examples = (): ReactNode => {
   const {t} = useTranslation();
   const styles = useStyles();

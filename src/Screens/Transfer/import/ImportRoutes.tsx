@@ -91,7 +91,7 @@ export const ImportRoutes = ({
         parseJob.busy ? (
           <JobProgress
             label={t('importRoutes.reading')}
-            fraction={parseJob.fraction}
+            fraction={parseJob.progressFraction}
           />
         ) : (
           <>

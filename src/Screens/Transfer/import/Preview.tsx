@@ -172,7 +172,7 @@ export const Preview = ({
           {applyJob.busy ? (
             <JobProgress
               label={t('importRoutes.saving')}
-              fraction={applyJob.fraction}
+              fraction={applyJob.progressFraction}
             />
           ) : (
             primaryButton

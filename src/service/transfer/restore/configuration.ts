@@ -4,7 +4,7 @@ import {codeKey, searchKey} from '@farestub/core/text';
 import type {ServiceBase} from '../../base';
 import type {Catalog, Revision} from '../../catalog/catalog';
 import {isSame} from '../../editing/edit';
-import {SUBJECTS} from '../../editing/settingsEdit';
+import {AUDIT_SUBJECTS} from '../../editing/settingsEdit';
 import {getPassSubject, updateEditTimes} from '../backup/editTimes';
 import type {EditTimes} from '../backup/editTimes';
 import type {BackupManifest} from '../backup/validate';
@@ -45,12 +45,13 @@ const mergeSettings = (
   const getNewestFirst = <Field extends keyof Settings>(
     field: Field,
   ): [Settings[Field], Settings[Field]] =>
-    isLocalNewer(SUBJECTS[field])
+    isLocalNewer(AUDIT_SUBJECTS[field])
       ? [local[field], incoming[field]]
       : [incoming[field], local[field]];
   // Local amounts are invalid if the currency changes.
   const keepsLocalPricing =
-    isSame(local.currency, incoming.currency) && isLocalNewer(SUBJECTS.rules);
+    isSame(local.currency, incoming.currency) &&
+    isLocalNewer(AUDIT_SUBJECTS.rules);
   const {roundingStep, rules} = keepsLocalPricing ? local : incoming;
   return {
     ...local,
