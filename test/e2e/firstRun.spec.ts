@@ -1,4 +1,5 @@
 import {TEST_PIN, expect, test} from './support';
+import type {Phone} from './support';
 import {
   chooseCurrency,
   finishStandalone,
@@ -18,12 +19,8 @@ import {
   typeDigits,
 } from './support/settings';
 
-test('a new user goes from first run to a printed slip, and a reload resumes with the next serial', async ({
-  phone,
-  page,
-}) => {
-  test.slow();
-  const slip = page.getByTestId('printout');
+/** Completes first run, creates a route, pairs a printer and sells one ticket, all through the screens. */
+const sellFirstTicket = async (phone: Phone) => {
   await firstRunStandalone(phone, {currency: 'PHP'});
 
   await phone.button('Make a route').click();
@@ -41,8 +38,27 @@ test('a new user goes from first run to a printed slip, and a reload resumes wit
   await startTrip(phone, {vehicleNo: 'BUS-1'});
   await destination(phone, 'Harbor').click();
   await payCash(phone).click();
+};
+
+test('a new user goes from first run to a printed slip', async ({
+  phone,
+  page,
+}) => {
+  test.slow();
+  const slip = page.getByTestId('printout');
+  await sellFirstTicket(phone);
   await expect(slip).toContainText('#1');
   await expect(slip).toContainText('P17.00');
+});
+
+test("a relaunch after a new user's first sale resumes with the next serial", async ({
+  phone,
+  page,
+}) => {
+  test.slow();
+  const slip = page.getByTestId('printout');
+  await sellFirstTicket(phone);
+  await expect(slip).toContainText('#1');
 
   await phone.relaunch();
   await sell(phone, 'Market');

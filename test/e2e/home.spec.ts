@@ -30,11 +30,13 @@ test('the Printer tile reconnects an offline printer without the PIN', async ({
   await expect(tile(phone, 'Printer')).toContainText('Ready');
 });
 
-test("the takings card shows today's sales and opens Reports", async ({
-  phone,
-}) => {
+test("the takings card shows today's sales", async ({phone}) => {
   await completeTrip(phone);
   await expect(phone.button("Today's takings")).toContainText('₱17.00');
+});
+
+test('the takings card opens Reports', async ({phone}) => {
+  await completeTrip(phone);
   await phone.button("Today's takings").click();
   await expect(
     phone.screen.getByRole('tab', {name: 'Reports', selected: true}),

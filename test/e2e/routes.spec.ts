@@ -84,20 +84,26 @@ test.describe('a new route', () => {
   });
 });
 
-test('out-of-range stage values get errors at their fields', async ({
-  phone,
-}) => {
-  await openRouteEditor(phone, 'Stages');
-  await phone.button('Stage 1: Terminal').click();
-  await fillFields(phone, {Latitude: '95', Radius: '5'});
-  await phone.button('Done').click();
-  await expectFieldError(phone, 'Latitude', '95', 'Must be at most 90');
-  await expectFieldError(phone, 'Radius', '5', 'Must be at least 20');
+test.describe('out-of-range stage values', () => {
+  test.beforeEach(async ({phone}) => {
+    await openRouteEditor(phone, 'Stages');
+    await phone.button('Stage 1: Terminal').click();
+    await fillFields(phone, {Latitude: '95', Radius: '5'});
+    await phone.button('Done').click();
+  });
 
-  await fillFields(phone, {Latitude: '-9.5', Radius: '50'});
-  await phone.button('Done').click();
-  const {stages} = await saveAndReadRoute(phone);
-  expect(stages[0]).toMatchObject({lat: -9.5, lng: 121, radiusM: 50});
+  test('get errors at their fields', async ({phone}) => {
+    await expectFieldError(phone, 'Latitude', '95', 'Must be at most 90');
+    await expectFieldError(phone, 'Radius', '5', 'Must be at least 20');
+  });
+
+  test('are saved once corrected', async ({phone}) => {
+    await expectFieldError(phone, 'Radius', '5', 'Must be at least 20');
+    await fillFields(phone, {Latitude: '-9.5', Radius: '50'});
+    await phone.button('Done').click();
+    const {stages} = await saveAndReadRoute(phone);
+    expect(stages[0]).toMatchObject({lat: -9.5, lng: 121, radiusM: 50});
+  });
 });
 
 test('invalid fares keep their text and errors across tab changes', async ({

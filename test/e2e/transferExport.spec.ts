@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import {lineOfStops, testRoute} from '../support/routes';
 import {expect, test} from './support';
+import type {Phone} from './support';
 import {enterPin, openSettings, selectRadio} from './support/settings';
 import {addClosedTrip, downloadFile} from './support/transfer';
 
@@ -16,22 +17,35 @@ test('import, export and backup are hidden until the PIN is entered', async ({
   await expect(menuRows).toHaveCount(3);
 });
 
-test('exports one row per ticket, with a formula-like stop name escaped', async ({
-  phone,
-}) => {
-  const stages = lineOfStops(4);
-  stages[0].name = '=1+1';
-  await phone.setUp({pin: true, trip: null, routes: [testRoute({stages})]});
-  await addClosedTrip(phone, 2);
-  await openSettings(phone, 'Export sales');
-  await expect(phone.text('₱34.00')).toBeVisible();
-  const {buffer} = await downloadFile(phone, 'Export CSV');
-  expect(
-    Papa.parse(buffer.toString(), {header: true, skipEmptyLines: true}).data,
-  ).toMatchObject([
-    {Serial: '1', From: "'=1+1", Amount: '17.00'},
-    {Serial: '2', From: "'=1+1", Amount: '17.00'},
-  ]);
+test.describe('the export of two tickets', () => {
+  const downloadRows = async (phone: Phone) => {
+    const {buffer} = await downloadFile(phone, 'Export CSV');
+    return Papa.parse(buffer.toString(), {header: true, skipEmptyLines: true})
+      .data;
+  };
+
+  test.beforeEach(async ({phone}) => {
+    const stages = lineOfStops(4);
+    stages[0].name = '=1+1';
+    await phone.setUp({pin: true, trip: null, routes: [testRoute({stages})]});
+    await addClosedTrip(phone, 2);
+    await openSettings(phone, 'Export sales');
+    await expect(phone.text('₱34.00')).toBeVisible();
+  });
+
+  test('has one row per ticket', async ({phone}) => {
+    expect(await downloadRows(phone)).toMatchObject([
+      {Serial: '1', Amount: '17.00'},
+      {Serial: '2', Amount: '17.00'},
+    ]);
+  });
+
+  test('escapes a formula-like stop name', async ({phone}) => {
+    expect(await downloadRows(phone)).toMatchObject([
+      {From: "'=1+1"},
+      {From: "'=1+1"},
+    ]);
+  });
 });
 
 test('a period without tickets disables the export', async ({phone}) => {

@@ -32,13 +32,17 @@ test.describe('with an empty catalog', () => {
     await openSettings(phone, 'Import routes');
   });
 
-  test('the preview shows stop names as text and saves nothing', async ({
-    phone,
-  }) => {
+  test('the preview shows stop names as text', async ({phone}) => {
     await chooseCsvFile(phone, STOPS_CSV);
     await phone.button(/3 stages/).click();
     await expect(phone.text('2. =1+1')).toBeVisible();
     await expect(phone.text('3. <b>Pier</b>')).toBeVisible();
+  });
+
+  test('the preview saves nothing', async ({phone}) => {
+    await chooseCsvFile(phone, STOPS_CSV);
+    await phone.button(/3 stages/).click();
+    await expect(phone.text('2. =1+1')).toBeVisible();
     expect(await readRoutes(phone)).toEqual([]);
   });
 

@@ -26,7 +26,8 @@ describe.each(['square.csv', 'triangle.csv', 'pairs.csv'])('%s', file => {
     expect(faresOf(routes[0])).toBe(
       '1-2:1300 1-3:1550 1-4:125000 2-3:1400 2-4:1700 3-4:1200',
     );
-    expect([problems, hasFares]).toEqual([[], true]);
+    expect(problems).toEqual([]);
+    expect(hasFares).toBe(true);
   });
 
   test.each(

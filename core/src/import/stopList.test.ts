@@ -28,7 +28,8 @@ test('a file holds several routes, with their groups', () => {
     lng: 120.9901,
     radiusM: 200,
   });
-  expect([problems, hasFares]).toEqual([[], false]);
+  expect(problems).toEqual([]);
+  expect(hasFares).toBe(false);
 });
 
 test.each([

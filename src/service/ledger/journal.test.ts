@@ -80,15 +80,23 @@ test('removes expired segments from the keychain', async () => {
   expect(countSegments(device.phone)).toBeLessThanOrEqual(3);
 });
 
-test('audits a loss older than the journal, and reuses no serial', async () => {
-  const device = await readyPhone({printer: null});
-  await sellTickets(device, 150, RETENTION_MS);
+describe('a power cut that drops commits older than the journal', () => {
+  let app;
 
-  const app = await relaunchAfterPowerCut(device.phone, 140);
+  beforeEach(async () => {
+    const device = await readyPhone({printer: null});
+    await sellTickets(device, 150, RETENTION_MS);
+    app = await relaunchAfterPowerCut(device.phone, 140);
+  });
 
-  const [powerCut] = await app.ledger.newest('audits', 1);
-  expect(powerCut.details.lost).toBeGreaterThan(0);
-  expect(await app.selling.sellForCash(draftOf(1, 4))).toMatchObject([
-    {serial: 151},
-  ]);
+  test('is audited as a loss', async () => {
+    const [powerCut] = await app.ledger.newest('audits', 1);
+    expect(powerCut.details.lost).toBeGreaterThan(0);
+  });
+
+  test('causes no serial to be reused', async () => {
+    expect(await app.selling.sellForCash(draftOf(1, 4))).toMatchObject([
+      {serial: 151},
+    ]);
+  });
 });

@@ -109,10 +109,16 @@ test('rejects an oversized file without reading it', async () => {
   expect(device.files.bytesRead).toBe(0);
 });
 
-test('rejects and closes a file that is not UTF-8', async () => {
+test('rejects a file that is not UTF-8', async () => {
   await expect(
     pickCsvFile(device, Buffer.from(STOPS_CSV, 'latin1')),
   ).rejects.toMatchObject({code: 'csvNotUtf8'});
+});
+
+test('closes a rejected file', async () => {
+  await expect(
+    pickCsvFile(device, Buffer.from(STOPS_CSV, 'latin1')),
+  ).rejects.toThrow();
   expect(device.files.openFileCount).toBe(0);
 });
 

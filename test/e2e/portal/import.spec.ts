@@ -34,10 +34,16 @@ test('previewing a feed stores nothing', async ({page, portal, backend}) => {
   expect((await fetchConfig(backend, operator)).routes).toEqual([]);
 });
 
-test("the preview shows a route's fares and stages", async ({page, portal}) => {
+test("the preview shows a route's fares", async ({page, portal}) => {
   await chooseFile(page, 'bay.zip', feedZip());
   await portal.row('7/1').getByRole('button').click();
   await expect(getFareCell(page, 1, 4)).toHaveText('17.50');
+});
+
+test("the preview shows a route's stages", async ({page, portal}) => {
+  await chooseFile(page, 'bay.zip', feedZip());
+  await portal.row('7/1').getByRole('button').click();
+  await expect(getFareCell(page, 1, 4)).toBeVisible();
   await portal.segment('Stages');
   await expect(portal.dialog.getByRole('listitem')).toContainText([
     'Plaza',
