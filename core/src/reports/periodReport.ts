@@ -1,5 +1,5 @@
 import type {Currency} from '../model';
-import {daysOf} from '../time';
+import {listDays} from '../time';
 import type {Period, PeriodKind} from '../time';
 import {salesReport, salesReports} from './period';
 import type {SalesReport, TripSummary} from './period';
@@ -64,7 +64,7 @@ export const periodReports = (
   const reports =
     trips.length > 0 ? salesReports(trips) : [salesReport(homeCurrency, [])];
   return reports.map(sales => {
-    const byDay = daysOf(period).map(day => ({
+    const byDay = listDays(period).map(day => ({
       day,
       totals: sumTotals(
         sales.trips

@@ -34,7 +34,7 @@ export const periodOf = (kind: PeriodKind, day: string): Period => {
   };
 };
 
-export const daysOf = ({from, to}: Period): string[] => {
+export const listDays = ({from, to}: Period): string[] => {
   const firstDayMs = Date.parse(from);
   const dayCount = (Date.parse(to) - firstDayMs) / DAY_MS + 1;
   return Array.from({length: dayCount}, (_, index) =>

@@ -1,5 +1,5 @@
 import {listTrips} from '@farestub/core/api/reports';
-import {daysOf, periodOf, shiftDay} from '@farestub/core/time';
+import {listDays, periodOf, shiftDay} from '@farestub/core/time';
 import type {Period} from '@farestub/core/time';
 import {
   Button,
@@ -40,7 +40,7 @@ const neighbour = (period: Period, step: 1 | -1): Period => {
   if (isSame(period, periodOf('month', period.from))) {
     return periodOf('month', shiftDay(period.from, step, 'month'));
   }
-  const days = daysOf(period).length * step;
+  const days = listDays(period).length * step;
   return {from: shiftDay(period.from, days), to: shiftDay(period.to, days)};
 };
 

@@ -1,7 +1,7 @@
 import type {RequestOf} from '@farestub/core/api/endpoint';
 import type {ExportName, exportCsv} from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
-import {daysOf} from '@farestub/core/time';
+import {listDays} from '@farestub/core/time';
 import {inArray} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {
@@ -58,7 +58,7 @@ export const CSV_EXPORTS: Record<ExportName, Export> = {
   // No index orders inspections, so each chunk scans every trip of its period.
   async *inspections(db, operatorId, filter) {
     yield csvHeader(Object.keys(INSPECTION_COLUMNS));
-    for (const day of daysOf(filter)) {
+    for (const day of listDays(filter)) {
       const dayFilter = {...filter, from: day, to: day};
       const listing = inspectionListing(db, operatorId, dayFilter);
       for await (const rows of readChunks(listing)) {

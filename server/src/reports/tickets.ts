@@ -54,17 +54,20 @@ const isIn = ({tripId, deviceKey, first, last}: TicketRun): SQL | undefined =>
 
 const readTickets = async (
   db: Queryable,
-  run: TicketRun,
+  ticketRun: TicketRun,
   {limit, offset}: {limit: number; offset: number},
 ): Promise<Ticket[]> => {
   const rows = await db
     .select(ticketFields)
     .from(tickets)
-    .where(isIn(run))
+    .where(isIn(ticketRun))
     .orderBy(tickets.serial)
     .limit(limit)
     .offset(offset);
-  return rows.map(row => ({id: ticketId(run.deviceId, row.serial), ...row}));
+  return rows.map(row => ({
+    id: ticketId(ticketRun.deviceId, row.serial),
+    ...row,
+  }));
 };
 
 export const ticketPage = async (
@@ -74,27 +77,30 @@ export const ticketPage = async (
   query: PageQuery,
 ): Promise<Page<Ticket>> => {
   const isOwnTrip = and(eq(trips.operatorId, operatorId), eq(trips.id, tripId));
-  const run = found(await findTicketRuns(db, isOwnTrip), 'trip');
+  const ticketRun = found(await findTicketRuns(db, isOwnTrip), 'trip');
   const [items, total] = await Promise.all([
-    readTickets(db, run, {limit: query.pageSize, offset: offsetOf(query)}),
-    db.$count(tickets, isIn(run)),
+    readTickets(db, ticketRun, {
+      limit: query.pageSize,
+      offset: offsetOf(query),
+    }),
+    db.$count(tickets, isIn(ticketRun)),
   ]);
   return {items, total};
 };
 
 export async function* ticketChunks(
   db: Queryable,
-  run: TicketRun,
+  ticketRun: TicketRun,
 ): AsyncGenerator<Ticket[]> {
-  let {first} = run;
+  let {first} = ticketRun;
   while (first !== null) {
     const chunk = await readTickets(
       db,
-      {...run, first},
+      {...ticketRun, first},
       {limit: CHUNK_TICKETS, offset: 0},
     );
     yield chunk;
-    const reached = chunk[CHUNK_TICKETS - 1]?.serial ?? run.last;
-    first = reached === null || reached === run.last ? null : reached + 1;
+    const reached = chunk[CHUNK_TICKETS - 1]?.serial ?? ticketRun.last;
+    first = reached === null || reached === ticketRun.last ? null : reached + 1;
   }
 }

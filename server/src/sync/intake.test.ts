@@ -4,27 +4,27 @@ const batchFrom = (deviceId, size = 1) => ({sender: {deviceId}, size});
 
 const intakeWith = (check = _names => undefined) => {
   const transactions = [];
-  const takeIn = createIntake(async batches => {
+  const enqueueBatch = createIntake(async batches => {
     const names = batches.map(({sender}) => sender.deviceId);
     transactions.push(names.join(''));
     await check(names);
     return names;
   });
-  return {transactions, takeIn};
+  return {transactions, enqueueBatch};
 };
 
 test("batches that wait together share a transaction, but not with their own device's", async () => {
-  const {transactions, takeIn} = intakeWith();
+  const {transactions, enqueueBatch} = intakeWith();
   const names = [...'abac'];
-  expect(await Promise.all(names.map(name => takeIn(batchFrom(name))))).toEqual(
-    names,
-  );
+  expect(
+    await Promise.all(names.map(name => enqueueBatch(batchFrom(name)))),
+  ).toEqual(names);
   expect(transactions).toEqual(['abc', 'a']);
 });
 
 test('a transaction holds no more records than one full batch', async () => {
-  const {transactions, takeIn} = intakeWith();
-  await Promise.all([...'abc'].map(name => takeIn(batchFrom(name, 500))));
+  const {transactions, enqueueBatch} = intakeWith();
+  await Promise.all([...'abc'].map(name => enqueueBatch(batchFrom(name, 500))));
   expect(transactions).toEqual(['ab', 'c']);
 });
 
@@ -34,11 +34,11 @@ test.each([
 ])(
   'batches of $batchSize records run in $expectedCount concurrent transactions',
   async ({batchSize, expectedCount}) => {
-    const {transactions, takeIn} = intakeWith(
+    const {transactions, enqueueBatch} = intakeWith(
       () => new Promise(() => undefined),
     );
     for (const deviceId of 'abcdefgh') {
-      takeIn(batchFrom(deviceId, batchSize));
+      enqueueBatch(batchFrom(deviceId, batchSize));
       await new Promise(setImmediate);
     }
     expect(transactions).toHaveLength(expectedCount);
@@ -46,11 +46,11 @@ test.each([
 );
 
 test('a batch that fails its transaction fails no other', async () => {
-  const {takeIn} = intakeWith(
+  const {enqueueBatch} = intakeWith(
     names => names.includes('b') && Promise.reject(new Error('Broken')),
   );
   const results = await Promise.allSettled(
-    [...'abc'].map(name => takeIn(batchFrom(name))),
+    [...'abc'].map(name => enqueueBatch(batchFrom(name))),
   );
   expect(results.map(({status}) => status)).toEqual([
     'fulfilled',
@@ -60,11 +60,13 @@ test('a batch that fails its transaction fails no other', async () => {
 });
 
 test('past its limit the queue refuses at once, and takes batches again when it has drained', async () => {
-  const {takeIn} = intakeWith();
+  const {enqueueBatch} = intakeWith();
   const waiting = Array.from({length: MAX_WAITING_RECORDS / 1000}, (_, index) =>
-    takeIn(batchFrom(`${index}`, 1000)),
+    enqueueBatch(batchFrom(`${index}`, 1000)),
   );
-  await expect(takeIn(batchFrom('late'))).rejects.toMatchObject({status: 503});
+  await expect(enqueueBatch(batchFrom('late'))).rejects.toMatchObject({
+    status: 503,
+  });
   await Promise.all(waiting);
-  expect(await takeIn(batchFrom('late'))).toBe('late');
+  expect(await enqueueBatch(batchFrom('late'))).toBe('late');
 });

@@ -37,7 +37,7 @@ export const createIntake = (
 ): ((batch: Batch) => Promise<Verdicts>) => {
   let queue: Waiting[] = [];
   let waitingRecords = 0;
-  let running = 0;
+  let activeTransactionCount = 0;
   const busyDevices = new Set<string>();
 
   /** The oldest that fit. A device's batches go one at a time. */
@@ -84,7 +84,7 @@ export const createIntake = (
       await answer(group);
       group.forEach(({batch}) => busyDevices.delete(batch.sender.deviceId));
     }
-    running--;
+    activeTransactionCount--;
   };
 
   return batch =>
@@ -101,8 +101,8 @@ export const createIntake = (
         waitingRecords >= LIMITS.recordsPerBatch
           ? MAX_CONCURRENT_FULL_TRANSACTIONS
           : MAX_CONCURRENT_TRANSACTIONS;
-      if (running < maxTransactions) {
-        running++;
+      if (activeTransactionCount < maxTransactions) {
+        activeTransactionCount++;
         setImmediate(drain);
       }
     });

@@ -35,9 +35,9 @@ test('keeps pings through the last day of the retention period', async () => {
 
 test('deletes all expired pings and nothing else of their trip', async () => {
   const readTrip = await syncTrip();
-  const before = await readTrip();
+  const tripBeforeDeletion = await readTrip();
   await deleteAfterDays(PING_RETENTION_DAYS + 1);
-  expect(await readTrip()).toEqual({...before, pings: []});
+  expect(await readTrip()).toEqual({...tripBeforeDeletion, pings: []});
 });
 
 test("measures age by the server's clock, not the phone's", async () => {

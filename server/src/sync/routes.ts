@@ -8,7 +8,7 @@ import {createIntake} from './intake';
 import {createStore} from './store';
 
 export const syncRoutes = ({db, clock}: Deps): Handler[] => {
-  const takeIn = createIntake(createStore(db, reconcileBatches));
+  const enqueueBatch = createIntake(createStore(db, reconcileBatches));
   return [
     // Not async: a suspended function would retain `body` until the commit.
     handle(sync, ({caller, body}) => {
@@ -18,7 +18,7 @@ export const syncRoutes = ({db, clock}: Deps): Handler[] => {
         {operatorId, deviceId, deviceKey},
         clock.now(),
       );
-      return takeIn(batch).then(({accepted, refused}) => ({
+      return enqueueBatch(batch).then(({accepted, refused}) => ({
         accepted,
         refused,
         configVersion,

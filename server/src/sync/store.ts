@@ -68,32 +68,34 @@ export const createStore = (
 ): StoreBatches => {
   const findTariffs = cacheTariffs();
   return batches =>
-    runSyncTransaction(db, async ({tx, statements, pipeline}) => {
+    runSyncTransaction(db, async ({tx, statements, runPipelined}) => {
       const held = await lockAndRead(statements, batches);
-      const all = batches.map(batch => mergeBatch(held, batch));
-      const heard = all.map(merged => hear(held, merged));
+      const mergedBatches = batches.map(batch => mergeBatch(held, batch));
+      const deviceUpdates = mergedBatches.map(merged => hear(held, merged));
       const fareFlags = await together(
-        all.map(merged => checkFares(tx, statements, findTariffs, merged)),
+        mergedBatches.map(merged =>
+          checkFares(tx, statements, findTariffs, merged),
+        ),
       );
-      await pipeline(() =>
+      await runPipelined(() =>
         together([
-          writeMerged(statements, all),
-          statements.saveDevices(heard.map(({device}) => device)),
+          writeMerged(statements, mergedBatches),
+          statements.saveDevices(deviceUpdates.map(({device}) => device)),
         ]),
       );
       await raiseFlags(tx, [
         ...fareFlags.flat(),
-        ...heard.flatMap(({flags}) => flags),
+        ...deviceUpdates.flatMap(({flags}) => flags),
       ]);
-      for (const {merged, gapsDue} of heard) {
+      for (const {merged, gapsDue} of deviceUpdates) {
         if (gapsDue) {
           await checkGaps(tx, merged.batch.sender);
         }
       }
       await reconcile(
         tx,
-        all.flatMap(merged => paymentRecordsOf(merged) ?? []),
+        mergedBatches.flatMap(merged => paymentRecordsOf(merged) ?? []),
       );
-      return all.map(({accepted, refused}) => ({accepted, refused}));
+      return mergedBatches.map(({accepted, refused}) => ({accepted, refused}));
     });
 };

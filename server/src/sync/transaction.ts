@@ -22,7 +22,7 @@ export interface SyncSession {
   tx: Queryable;
   statements: Statements;
   /** Sends all statements that `send` starts synchronously in one socket write. */
-  pipeline<Result>(send: () => Result): Result;
+  runPipelined<Result>(send: () => Result): Result;
 }
 
 const createSession = (client: PoolClient): SyncSession => {
@@ -31,7 +31,7 @@ const createSession = (client: PoolClient): SyncSession => {
   return {
     tx,
     statements: prepareStatements(tx),
-    pipeline(send) {
+    runPipelined(send) {
       socket.cork();
       try {
         return send();
@@ -63,7 +63,7 @@ export const runSyncTransaction = async <Result>(
   const client = await pool.connect();
   try {
     const session = getSession(client);
-    const [, result] = await session.pipeline(() =>
+    const [, result] = await session.runPipelined(() =>
       together([client.query(BEGIN), work(session)]),
     );
     await client.query('commit');

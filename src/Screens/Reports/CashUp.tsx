@@ -37,15 +37,15 @@ export const CashUp = ({route}: ScreenProps<'CashUp'>): ReactNode => {
   const [counting, setCounting] = useState(false);
   const loader = useReport(() => reports.cashUps(day), [day]);
 
-  const all = loader.data ?? [];
+  const cashUps = loader.data ?? [];
   const report =
-    all.find(({id}) => id === chosenId) ??
-    all.find(({figures}) => figures.staffId === staff?.id) ??
-    all[0];
+    cashUps.find(({id}) => id === chosenId) ??
+    cashUps.find(({figures}) => figures.staffId === staff?.id) ??
+    cashUps[0];
   // A change of currency, operator or device gives one staffName several reports.
   const getChipLabel = (cashUp: CashUpReport): string => {
     const {staffName} = cashUp.figures;
-    const isNameRepeated = all.some(
+    const isNameRepeated = cashUps.some(
       other => other !== cashUp && other.figures.staffName === staffName,
     );
     return isNameRepeated
@@ -84,9 +84,9 @@ export const CashUp = ({route}: ScreenProps<'CashUp'>): ReactNode => {
           </Row>
         )
       }>
-      {all.length > 1 && (
+      {cashUps.length > 1 && (
         <ChipRow label={t('sheet.staff')}>
-          {all.map(cashUp => (
+          {cashUps.map(cashUp => (
             <Chip
               key={cashUp.id}
               label={getChipLabel(cashUp)}

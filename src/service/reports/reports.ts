@@ -15,7 +15,7 @@ import type {
   Totals,
   TripReport,
 } from '@farestub/core/reports';
-import {daysOf, periodOf, toInstant} from '@farestub/core/time';
+import {listDays, periodOf, toInstant} from '@farestub/core/time';
 import type {PeriodKind} from '@farestub/core/time';
 import type {ServiceBase} from '../base';
 import {keys} from '../ledger/layout';
@@ -68,7 +68,7 @@ export const createReports = (
     },
     async period(kind, day) {
       const period = {kind, ...periodOf(kind, day)};
-      const {trips} = await readDays(ledger, daysOf(period));
+      const {trips} = await readDays(ledger, listDays(period));
       const {currency} = catalog.edition().settings;
       return periodReports(period, trips, currency, wording);
     },

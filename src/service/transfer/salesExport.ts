@@ -2,7 +2,7 @@ import {strToU8} from 'fflate';
 import {periodQuery} from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
 import type {Currency} from '@farestub/core/model';
-import {daysOf} from '@farestub/core/time';
+import {listDays} from '@farestub/core/time';
 import type {Period} from '@farestub/core/time';
 import type {Ledger} from '../ledger/ledger';
 import type {FilesPort} from '../ports';
@@ -39,7 +39,7 @@ const summarizeSales = async (
   const tripIds: string[] = [];
   const totalsByCurrency = new Map<string, CurrencyTotal>();
   let ticketCount = 0;
-  const allDays = daysOf(periodQuery.parse(period));
+  const allDays = listDays(periodQuery.parse(period));
   for (const days of splitIntoChunks(allDays, DAYS_PER_READ)) {
     const {trips} = await readDays(ledger, days);
     for (const {trip, totals} of trips) {

@@ -3,7 +3,7 @@ import type {
   SalesGroup,
   SalesRow,
 } from '@farestub/core/api/reports';
-import {daysOf, periodOf} from '@farestub/core/time';
+import {listDays, periodOf} from '@farestub/core/time';
 import type {Period, PeriodKind} from '@farestub/core/time';
 import type {Format} from '../../format';
 import type {UrlChanges} from '../../hooks';
@@ -36,7 +36,7 @@ export const spanOf = (
 
 /** The key of every day, week or month of a report. The API leaves out those with no trip. */
 export const keysOver = (kind: PeriodKind, report: Period): string[] => [
-  ...new Set(daysOf(report).map(day => periodOf(kind, day).from)),
+  ...new Set(listDays(report).map(day => periodOf(kind, day).from)),
 ];
 
 type Named = Pick<SalesRow, 'key' | 'label'>;

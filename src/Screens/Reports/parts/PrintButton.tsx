@@ -19,7 +19,7 @@ export const PrintButton = ({
   kind,
   report,
   shortLabel,
-  ...look
+  ...buttonProps
 }: Props): ReactNode => {
   const {t} = useTranslation();
   const {reports} = useServices();
@@ -34,7 +34,7 @@ export const PrintButton = ({
   const label = t(`reports.print.${kind}`);
   return (
     <Button
-      {...look}
+      {...buttonProps}
       icon="printer-outline"
       label={shortLabel ?? label}
       aria-label={label}
