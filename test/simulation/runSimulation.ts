@@ -1,3 +1,4 @@
+import {DAY_MS} from '@farestub/core/time';
 import {NOW} from '../support/payments';
 import {reconcileDevice} from './checks/reconcile';
 import {verifyFullHistory} from './checks/server';
@@ -9,7 +10,6 @@ import {createOperator} from './environment/operator';
 import {createRandom} from './random';
 import {runShift} from './workload/shift';
 
-const DAY_MS = 86_400_000;
 const SERVER_RESTARTS_PER_DAY = 3;
 const CONFIG_CHANGES_PER_DAY = 6;
 

@@ -1,9 +1,9 @@
+import {DAY_MS} from '@farestub/core/time';
 import {createFleet} from '../../../test/support/fleet';
 import {aPing} from '../../../test/support/records';
 import {serverForSuite} from '../../../test/support/serverSuite';
 import {PING_RETENTION_DAYS, deleteExpiredPings} from './pingRetention';
 
-const DAY_MS = 86_400_000;
 const NOW_MS = Date.parse('2027-01-08T12:00:00Z');
 
 const server = serverForSuite({now: () => NOW_MS});
