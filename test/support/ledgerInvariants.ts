@@ -1,5 +1,10 @@
 import {RECORD_KINDS} from '@farestub/core/model';
-import {NO_FIGURES, withExpense, withTicket} from '@farestub/core/reports';
+import {
+  NO_FIGURES,
+  sumDaySales,
+  withExpense,
+  withTicket,
+} from '@farestub/core/reports';
 import {keys} from '../../src/service/ledger/layout';
 import {stored} from './randomTrips';
 
@@ -45,6 +50,21 @@ const expectDayIndexesMatchRecords = phone => {
   expect(indexedCashUpIds.sort()).toEqual(
     getSortedIds(stored(phone, 'cashUps')),
   );
+};
+
+const expectDaySalesMatchDayIndexes = phone => {
+  const days = new Set([
+    ...stored(phone, 'trips').map(({day}) => day),
+    ...stored(phone, 'daySales')
+      .flat()
+      .map(({day}) => day),
+  ]);
+  for (const day of days) {
+    const trips = readValue(phone, keys.day(day))?.trips ?? [];
+    expect(readValue(phone, keys.daySales(day)) ?? []).toEqual(
+      sumDaySales(day, trips),
+    );
+  }
 };
 
 const normalizeTotals = totals => ({
@@ -102,6 +122,7 @@ const expectClaimsMatchTickets = phone => {
 export const expectConsistentLedger = phone => {
   expectRegistersMatchRecords(phone);
   expectDayIndexesMatchRecords(phone);
+  expectDaySalesMatchDayIndexes(phone);
   expectClaimsMatchTickets(phone);
   for (const {id} of stored(phone, 'trips')) {
     expectTripBookMatchesRecords(phone, id);

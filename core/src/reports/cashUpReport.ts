@@ -1,6 +1,6 @@
 import type {CashUp} from '../model';
 import {cashDifference, cashToHandIn} from './cash';
-import {salesReport} from './period';
+import {getTripSales, sumSales} from './period';
 import type {SalesReport, TripSummary} from './period';
 import {
   exceptionSection,
@@ -147,7 +147,7 @@ export const cashUpReport = (
   countsOfDay: CashUp[],
   wording: Wording,
 ): CashUpReport => {
-  const sales = salesReport(shift[0].trip.currency, shift);
+  const sales = sumSales(shift[0].trip.currency, shift.map(getTripSales));
   const figures = cashFigures(shift, sales);
   const count =
     countsOfDay.find(({id}) => shift.some(({trip}) => trip.id === id)) ?? null;

@@ -18,7 +18,12 @@ export interface SalesReport {
   currency: Currency;
   totals: Totals;
   byStage: StageRow[];
-  trips: TripSummary[];
+  tripIds: string[];
+}
+
+/** Sales of trips that started on `day`. */
+export interface DaySales extends SalesReport {
+  day: string;
 }
 
 export const summarizeTrip = (
@@ -34,9 +39,21 @@ export const summarizeTrip = (
   ),
 });
 
-const sumStagesByName = (trips: TripSummary[]): StageRow[] => {
+export const getTripSales = ({
+  trip,
+  totals,
+  byStage,
+}: TripSummary): DaySales => ({
+  day: trip.day,
+  currency: trip.currency,
+  totals,
+  byStage,
+  tripIds: [trip.id],
+});
+
+const sumStagesByName = (addends: SalesReport[]): StageRow[] => {
   const talliesByName = new Map<string, StageTally>();
-  for (const {byStage} of trips) {
+  for (const {byStage} of addends) {
     for (const row of byStage) {
       const sum = talliesByName.get(row.name);
       talliesByName.set(row.name, sum ? addStageTally(sum, row) : row);
@@ -45,26 +62,33 @@ const sumStagesByName = (trips: TripSummary[]): StageRow[] => {
   return [...talliesByName].map(([name, tally]) => ({name, ...tally}));
 };
 
-/** Sums trips that share a currency. */
-export const salesReport = (
+/** Every addend must be in `currency`. */
+export const sumSales = (
   currency: Currency,
-  trips: TripSummary[],
+  addends: SalesReport[],
 ): SalesReport => ({
   currency,
-  totals: sumTotals(trips.map(({totals}) => totals)),
-  byStage: sumStagesByName(trips),
-  trips,
+  totals: sumTotals(addends.map(({totals}) => totals)),
+  byStage: sumStagesByName(addends),
+  tripIds: addends.flatMap(({tripIds}) => tripIds),
 });
 
-/** One report for each currency among the trips: amounts never add across currencies. */
-export const salesReports = (trips: TripSummary[]): SalesReport[] => {
+/** Amounts never add across currencies. Groups are in order of first occurrence. */
+export const groupByCurrency = (
+  sales: DaySales[],
+): {currency: Currency; addends: DaySales[]}[] => {
   const currencies = new Map(
-    trips.map(({trip}) => [trip.currency.code, trip.currency]),
+    sales.map(({currency}) => [currency.code, currency]),
   );
-  return [...currencies.values()].map(currency =>
-    salesReport(
-      currency,
-      trips.filter(({trip}) => trip.currency.code === currency.code),
-    ),
-  );
+  return [...currencies.values()].map(currency => ({
+    currency,
+    addends: sales.filter(addend => addend.currency.code === currency.code),
+  }));
 };
+
+/** Returns one sum for each currency among `trips`, which all started on `day`. */
+export const sumDaySales = (day: string, trips: TripSummary[]): DaySales[] =>
+  groupByCurrency(trips.map(getTripSales)).map(({currency, addends}) => ({
+    day,
+    ...sumSales(currency, addends),
+  }));

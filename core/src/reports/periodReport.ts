@@ -1,13 +1,13 @@
 import type {Currency} from '../model';
 import {listDays} from '../time';
 import type {Period, PeriodKind} from '../time';
-import {salesReport, salesReports} from './period';
-import type {SalesReport, TripSummary} from './period';
+import {groupByCurrency, sumSales} from './period';
+import type {DaySales, SalesReport, TripSummary} from './period';
 import {salesSections, ticketCount, tripSection} from './salesSections';
 import {fixedRows, sectionOf} from './sheet';
 import type {ReportSheet, Wording} from './sheet';
-import {sumTotals} from './totals';
-import type {Totals} from './totals';
+import {NO_TALLY, addTally} from './totals';
+import type {Tally} from './totals';
 
 export interface ReportPeriod extends Period {
   kind: PeriodKind;
@@ -16,8 +16,10 @@ export interface ReportPeriod extends Period {
 /** A day's, a week's or a month's sales in one currency. */
 export interface PeriodReport extends SalesReport {
   period: ReportPeriod;
+  /** The trips that a day's report lists. Empty for a week or a month, which list days. */
+  trips: TripSummary[];
   /** Every day of the period, those with no trip included. */
-  byDay: {day: string; totals: Totals}[];
+  byDay: {day: string; sales: Tally}[];
   sheet: ReportSheet;
 }
 
@@ -25,14 +27,14 @@ const periodSheet = (
   report: Omit<PeriodReport, 'sheet'>,
   wording: Wording,
 ): ReportSheet => {
-  const {period, trips, byDay, currency} = report;
+  const {period, trips, tripIds, byDay, currency} = report;
   const {t, day, number, amount} = wording;
   const row = fixedRows(wording);
   const isOneDay = period.kind === 'day';
   const facts = sectionOf('facts', null, [
     row(isOneDay ? 'date' : 'firstDay', day(period.from)),
     !isOneDay && row('lastDay', day(period.to)),
-    row('trips', number(trips.length)),
+    row('trips', number(tripIds.length)),
   ]);
   const parts = isOneDay
     ? tripSection(t('sheet.byTrip'), trips, ({sales}) => sales.amount, wording)
@@ -40,12 +42,19 @@ const periodSheet = (
         'days',
         t('sheet.byDay'),
         byDay
-          .filter(({totals}) => totals.sales.tickets > 0)
-          .map(({day: id, totals: {sales}}) => ({
+          .filter(({sales}) => sales.tickets > 0)
+          .map(({day: id, sales}) => ({
             id,
-            label: day(id),
-            value: amount(sales.amount, currency),
-            note: ticketCount(sales.tickets, wording),
+            // Getters, because formatting is slow and a screen shows few of these rows.
+            get label() {
+              return day(id);
+            },
+            get value() {
+              return amount(sales.amount, currency);
+            },
+            get note() {
+              return ticketCount(sales.tickets, wording);
+            },
           })),
       );
   return {
@@ -54,25 +63,29 @@ const periodSheet = (
   };
 };
 
-/** One report for each currency. With no trips, an empty one in `homeCurrency`. */
-export const periodReports = (
-  period: ReportPeriod,
-  trips: TripSummary[],
+export interface PeriodSales extends Pick<PeriodReport, 'period' | 'trips'> {
+  /** A day may have several addends. */
+  sales: DaySales[];
+}
+
+/** One report for each currency. With no sales, an empty one in `homeCurrency`. */
+export const createPeriodReports = (
+  {period, trips, sales}: PeriodSales,
   homeCurrency: Currency,
   wording: Wording,
 ): PeriodReport[] => {
-  const reports =
-    trips.length > 0 ? salesReports(trips) : [salesReport(homeCurrency, [])];
-  return reports.map(sales => {
+  const groups =
+    sales.length > 0
+      ? groupByCurrency(sales)
+      : [{currency: homeCurrency, addends: []}];
+  return groups.map(({currency, addends}) => {
     const byDay = listDays(period).map(day => ({
       day,
-      totals: sumTotals(
-        sales.trips
-          .filter(({trip}) => trip.day === day)
-          .map(({totals}) => totals),
-      ),
+      sales: addends
+        .filter(addend => addend.day === day)
+        .reduce((sum, {totals}) => addTally(sum, totals.sales), NO_TALLY),
     }));
-    const report = {...sales, period, byDay};
+    const report = {...sumSales(currency, addends), period, trips, byDay};
     return {...report, sheet: periodSheet(report, wording)};
   });
 };

@@ -1,3 +1,4 @@
+import {getTripSales} from './period';
 import type {TripSummary} from './period';
 import {salesSections} from './salesSections';
 import {fixedRows, sectionOf, serialSpan, tripFacts} from './sheet';
@@ -20,10 +21,7 @@ export const tripReport = (
     row('ended', trip.endedAt ? dateTime(trip.endedAt) : t('sheet.stillOpen')),
     serials && row('serials', serialSpan(serials.first, serials.last)),
   ]);
-  const sales = salesSections(
-    {...summary, currency: trip.currency, trips: [summary]},
-    wording,
-  );
+  const sales = salesSections(getTripSales(summary), wording);
   return {
     ...summary,
     sheet: {title: t('sheet.titles.trip'), sections: [...facts, ...sales]},

@@ -12,6 +12,9 @@ export interface Period {
 
 const dayOf = (utc: moment.Moment): string => utc.toISOString().slice(0, 10);
 
+// `Date.parse` is much faster than moment's own parser.
+const parseDay = (day: string): moment.Moment => moment.utc(Date.parse(day));
+
 export const toInstant = (epochMs: number): string =>
   new Date(epochMs).toISOString();
 
@@ -23,14 +26,14 @@ export const shiftDay = (
   day: string,
   count: number,
   unit: PeriodKind = 'day',
-): string => dayOf(moment.utc(day).add(count, unit));
+): string => dayOf(parseDay(day).add(count, unit));
 
 /** The day, week or month that holds `day`. Weeks start on Monday. */
 export const periodOf = (kind: PeriodKind, day: string): Period => {
   const unit = kind === 'week' ? 'isoWeek' : kind;
   return {
-    from: dayOf(moment.utc(day).startOf(unit)),
-    to: dayOf(moment.utc(day).endOf(unit)),
+    from: dayOf(parseDay(day).startOf(unit)),
+    to: dayOf(parseDay(day).endOf(unit)),
   };
 };
 

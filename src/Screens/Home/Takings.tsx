@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,7 +14,7 @@ import {
 import {useCounted} from './useCounted';
 
 /** A day's sales, the open trip's included: one figure for each currency. */
-export const Takings = ({day}: {day: string}): ReactNode => {
+export const Takings = memo(({day}: {day: string}): ReactNode => {
   const {t} = useTranslation();
   const {reports} = useServices();
   const navigation = useAppNavigation();
@@ -40,7 +41,7 @@ export const Takings = ({day}: {day: string}): ReactNode => {
       {status === 'failed' && (
         <Text style={styles.ink}>{t('common.loadFailed')}</Text>
       )}
-      {data?.map(({currency, totals: {sales}, trips}) => (
+      {data?.map(({currency, totals: {sales}, tripIds}) => (
         <View key={currency.code}>
           <Text
             variant="display"
@@ -51,13 +52,13 @@ export const Takings = ({day}: {day: string}): ReactNode => {
           </Text>
           <Text variant="caption" style={styles.quiet}>
             {t('home.tickets', counted(sales.tickets))} ·{' '}
-            {t('home.trips', counted(trips.length))}
+            {t('home.trips', counted(tripIds.length))}
           </Text>
         </View>
       ))}
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: {

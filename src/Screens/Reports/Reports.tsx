@@ -1,21 +1,12 @@
-import {memo, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import type {PeriodReport, TripReport} from '@farestub/core/reports';
-import {
-  ListRow,
-  Loaded,
-  Row,
-  Screen,
-  SegmentedTabs,
-  Skeleton,
-} from '../../Components';
+import {Loaded, Row, Screen, SegmentedTabs, Skeleton} from '../../Components';
 import {SPACE} from '../../constant';
 import {useAppNavigation, useServices} from '../../hooks';
-import {NoTrip} from './NoTrip';
-import {PeriodFigures} from './PeriodFigures';
-import {TripFigures} from './TripFigures';
+import {ReportBody} from './ReportBody';
 import {PeriodStepper} from './parts/PeriodStepper';
 import {PrintButton} from './parts/PrintButton';
 import {useReport} from './parts/useReport';
@@ -40,13 +31,13 @@ export const Reports = (): ReactNode => {
         : {periods: await reports.period(view, day)},
     [view, day],
   );
-  useEffect(() => {
-    scroller.current?.scrollTo({y: 0, animated: false});
-  }, [view, day]);
 
-  const {live, periods = []} = loader.data ?? {};
+  const {live = null, periods = []} = loader.data ?? {};
   const period =
     periods.find(({currency}) => currency.code === currencyCode) ?? periods[0];
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [period?.period.kind, period?.period.from]);
 
   return (
     <Screen
@@ -86,13 +77,13 @@ export const Reports = (): ReactNode => {
             />
           </Row>
         ) : (
-          period?.trips[0] && (
+          period?.tripIds[0] && (
             <PrintButton kind={period.period.kind} report={() => period} />
           )
         )
       }>
       <ScrollView ref={scroller} contentContainerStyle={styles.page}>
-        {view !== 'trip' && (
+        {view !== 'trip' && !live && (
           <PeriodStepper
             kind={view}
             day={day}
@@ -113,39 +104,12 @@ export const Reports = (): ReactNode => {
           />
         )}
         <Loaded loader={loader} skeleton={<Skeleton card={240} rows={1} />}>
-          {() =>
-            period ? (
-              <PeriodFigures report={period} onOpenDay={openDay} />
-            ) : (
-              <LiveTrip report={live} />
-            )
-          }
+          {() => <ReportBody report={period ?? live} onOpenDay={openDay} />}
         </Loaded>
       </ScrollView>
     </Screen>
   );
 };
-
-const LiveTrip = memo(({report}: {report: Shown['live']}): ReactNode => {
-  const {t} = useTranslation();
-  const {navigate} = useAppNavigation();
-  return report ? (
-    <TripFigures report={report}>
-      <ListRow
-        icon="clipboard-check-outline"
-        title={t('sheet.titles.check')}
-        onPress={() => navigate('CheckReport')}
-      />
-      <ListRow
-        icon="history"
-        title={t('reports.allTrips')}
-        onPress={() => navigate('AllTrips')}
-      />
-    </TripFigures>
-  ) : (
-    <NoTrip message={t('reports.noTripAdvice')} />
-  );
-});
 
 const styles = StyleSheet.create({
   page: {

@@ -5,8 +5,9 @@ import {ListRow, Loaded, Screen, Skeleton} from '../../Components';
 import type {ListRowProps} from '../../Components';
 import {useAppSelector, useServices} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/types';
-import {TripFigures} from './TripFigures';
+import {TripDetails} from './TripDetails';
 import {PrintButton} from './parts/PrintButton';
+import {SalesOverview} from './parts/SalesOverview';
 import {useReport} from './parts/useReport';
 
 const SYNC_LOOKS = {
@@ -42,17 +43,20 @@ export const TripReport = ({
         {({report, soldFor}) => {
           const standing = soldFor ? report.trip.status : 'local';
           return (
-            <TripFigures report={report}>
-              <ListRow
-                {...SYNC_LOOKS[standing]}
-                title={t(`reports.tripSync.${standing}`)}
-                onPress={
-                  soldFor && soldFor === linkedTo
-                    ? () => navigation.navigate('SyncStatus')
-                    : undefined
-                }
-              />
-            </TripFigures>
+            <>
+              <SalesOverview report={report} />
+              <TripDetails report={report}>
+                <ListRow
+                  {...SYNC_LOOKS[standing]}
+                  title={t(`reports.tripSync.${standing}`)}
+                  onPress={
+                    soldFor && soldFor === linkedTo
+                      ? () => navigation.navigate('SyncStatus')
+                      : undefined
+                  }
+                />
+              </TripDetails>
+            </>
           );
         }}
       </Loaded>

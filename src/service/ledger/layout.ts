@@ -7,7 +7,7 @@ import type {
   Staff,
   Ticket,
 } from '@farestub/core/model';
-import type {TripFigures, TripSummary} from '@farestub/core/reports';
+import type {DaySales, TripFigures, TripSummary} from '@farestub/core/reports';
 import {codeKey} from '@farestub/core/text';
 import type {Key} from '../storage/keyValue';
 import type {JournalPage} from './journal';
@@ -98,6 +98,8 @@ export const keys = {
   /** How many of a trip's records the server has yet to accept. */
   unsynced: (tripId: string): Key<number> => `unsynced:${tripId}`,
   day: (day: string): Key<DayBook> => `day:${day}`,
+  /** The sum of a day's closed trips in each currency, for the week and month reports. */
+  daySales: (day: string): Key<DaySales[]> => `daySales:${day}`,
   queueEntry: (queue: QueueName, position: number): Key<QueueEntry> =>
     `${queue}:${position}`,
   /** Set before a slip's first byte goes out. */

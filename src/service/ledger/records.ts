@@ -6,7 +6,7 @@ import type {
   Trip,
 } from '@farestub/core/model';
 import {Refusal} from '@farestub/core/refusal';
-import {summarizeTrip} from '@farestub/core/reports';
+import {sumDaySales, summarizeTrip} from '@farestub/core/reports';
 import {keys} from './layout';
 import type {DayBook, QueueEntry, TripBook} from './layout';
 import {enqueue} from './queues';
@@ -30,6 +30,16 @@ export const register = (
   }
 };
 
+/** Writes `book` and the day's sales, which are derived from it. */
+export const saveDayBook = (
+  tx: Transaction,
+  day: string,
+  book: DayBook,
+): void => {
+  tx.put(keys.day(day), book, 'bulky');
+  tx.put(keys.daySales(day), sumDaySales(day, book.trips), 'bulky');
+};
+
 /** Puts a closed trip's present figures into its day. */
 export const fileUnderDay = async (
   tx: Transaction,
@@ -44,7 +54,7 @@ export const fileUnderDay = async (
   const day = (await tx.get(keys.day(trip.day))) ?? NO_DAY;
   const trips = new Map(day.trips.map(summary => [summary.trip.id, summary]));
   trips.set(tripId, summarizeTrip(trip, stages, figures));
-  tx.put(keys.day(trip.day), {...day, trips: [...trips.values()]}, 'bulky');
+  saveDayBook(tx, trip.day, {...day, trips: [...trips.values()]});
 };
 
 /** A closed trip is `synced` exactly while none of its records waits or is refused. */

@@ -5,7 +5,7 @@ import type {Recovery} from './journal';
 import {keys} from './layout';
 import type {RestoreMarker} from './layout';
 import type {LedgerReader} from './reader';
-import {fileUnderDay} from './records';
+import {fileUnderDay, saveDayBook} from './records';
 import type {Transaction} from './transaction';
 
 /** Returns the marker of the last restore if it started and did not complete. */
@@ -89,7 +89,7 @@ const rebuildDayIndex = async (
   const tripIds = book.trips.map(({trip}) => trip.id);
   const cashUps = await reader.records('cashUps', book.cashUpIds);
   const cashUpIds = cashUps.map(({id}) => id);
-  tx.put(keys.day(day), {...book, trips: [], cashUpIds}, 'bulky');
+  saveDayBook(tx, day, {...book, trips: [], cashUpIds});
   for (const {id} of await reader.records('trips', tripIds)) {
     await fileUnderDay(tx, id);
   }

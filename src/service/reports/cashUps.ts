@@ -5,7 +5,7 @@ import {cashUpReport} from '@farestub/core/reports';
 import type {CashUpReport, Shift, Wording} from '@farestub/core/reports';
 import {keys} from '../ledger/layout';
 import type {Ledger} from '../ledger/ledger';
-import {NO_DAY, saveRecord} from '../ledger/records';
+import {NO_DAY, saveDayBook, saveRecord} from '../ledger/records';
 import {readDays} from './days';
 
 /** Trips sold for different operators never share a cash-up, so none learns of another's money. */
@@ -55,11 +55,7 @@ export const countCash = (
     await saveRecord(tx, 'cashUps', count, id);
     if (!report.count) {
       const book = (await tx.get(keys.day(day))) ?? NO_DAY;
-      tx.put(
-        keys.day(day),
-        {...book, cashUpIds: [...book.cashUpIds, id]},
-        'bulky',
-      );
+      saveDayBook(tx, day, {...book, cashUpIds: [...book.cashUpIds, id]});
     }
     return cashUpReport(report.trips, [count], wording);
   });

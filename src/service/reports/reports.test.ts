@@ -91,8 +91,8 @@ describe('period reports', () => {
     phone.clock.jump(19 * HOUR_MS);
     await app.selling.sellForCash(draftOf(1, 4));
     const [{byDay}] = await app.reports.period('week', DAY);
-    expect(byDay.filter(({totals}) => totals.sales.tickets > 0)).toMatchObject([
-      {day: DAY, totals: {sales: {amount: 3400}}},
+    expect(byDay.filter(({sales}) => sales.tickets > 0)).toMatchObject([
+      {day: DAY, sales: {amount: 3400}},
     ]);
   });
 
@@ -116,6 +116,38 @@ describe('period reports', () => {
     ]);
   });
 
+  test('a month keeps currencies apart, in closed and open trips', async () => {
+    const {app} = await readyPhone({trip: null});
+    await runTrip(app, 1);
+    const settings = testSettings({currency: {code: 'USD', decimals: 2}});
+    await app.catalog.revise(() => ({fields: {settings}}));
+    await runTrip(app, 2);
+    await app.trips.start(NEXT_TRIP);
+    await app.selling.sellForCash(draftOf(1, 4));
+    const reports = await app.reports.period('month', DAY);
+    expect(reports.map(report => shownIn(report, 'summary').Sales)).toEqual([
+      '₱17.00',
+      '$51.00',
+    ]);
+  });
+
+  test.each(['day', 'month'])(
+    'a trip that ends while its %s is read counts once',
+    async kind => {
+      const {phone, app} = await readyPhone();
+      await app.selling.sellForCash(draftOf(1, 4));
+      await app.printing.idle();
+      const {storage} = phone.disk;
+      jest.spyOn(storage, 'getMany').mockImplementationOnce(async keys => {
+        await app.trips.end();
+        return storage.getMany(keys);
+      });
+      const [report] = await app.reports.period(kind, DAY);
+      expect(app.reports.liveTrip()).toBeNull();
+      expect(report.totals.sales.amount).toBe(1700);
+    },
+  );
+
   test('no ticket is read', async () => {
     const {phone, app} = await readyPhone({trip: null});
     const {id} = await runTrip(app, 1);
@@ -131,6 +163,7 @@ describe('period reports', () => {
     expect([...kinds].sort()).toEqual([
       'book',
       'day',
+      'daySales',
       'itineraries',
       'register',
       'trips',

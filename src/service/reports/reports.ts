@@ -2,7 +2,7 @@ import type {Page} from '@farestub/core/api/paging';
 import type {AuditEntry, Inspection, Trip} from '@farestub/core/model';
 import {
   checkReport,
-  periodReports,
+  createPeriodReports,
   summarizeTrip,
   tripReport,
 } from '@farestub/core/reports';
@@ -15,14 +15,14 @@ import type {
   Totals,
   TripReport,
 } from '@farestub/core/reports';
-import {listDays, periodOf, toInstant} from '@farestub/core/time';
+import {periodOf, toInstant} from '@farestub/core/time';
 import type {PeriodKind} from '@farestub/core/time';
 import type {ServiceBase} from '../base';
 import {keys} from '../ledger/layout';
 import type {Printing} from '../printing/printing';
 import {wordingOf} from '../printing/wording';
 import {countCash, readCashUps} from './cashUps';
-import {readDays, summarizeOpenTrip} from './days';
+import {readPeriodSales, summarizeOpenTrip} from './days';
 import {recordInspection} from './inspections';
 
 export interface RecentTrip {
@@ -68,9 +68,9 @@ export const createReports = (
     },
     async period(kind, day) {
       const period = {kind, ...periodOf(kind, day)};
-      const {trips} = await readDays(ledger, listDays(period));
+      const sales = await readPeriodSales(ledger, period);
       const {currency} = catalog.edition().settings;
-      return periodReports(period, trips, currency, wording);
+      return createPeriodReports(sales, currency, wording);
     },
     async recentTrips(limit, skip) {
       const trips = await ledger.newest('trips', limit, skip);

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Dimensions, StyleSheet, View} from 'react-native';
 import type {GestureResponderEvent} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import type {Currency} from '@farestub/core/model';
@@ -10,51 +10,66 @@ import {useFormat, useTheme} from '../../../hooks';
 import {FigureRow} from './FigureRow';
 
 const HEIGHT = 84;
-const WIDEST_BAR = 28;
+const MAX_BAR_WIDTH = 28;
+/** The page's gutter, and the card's border and padding, on both sides. */
+const HORIZONTAL_INSET = 2 * (SPACE.gutter + 1 + SPACE.gutter);
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-/** Its words are asked for only when they show, since formatting dates is slow on a phone. */
+/** Replaces the empty `Text` that `BarChart` would mount under each bar. */
+const renderNoLabel = (): null => null;
+
+/** The texts are formatted only when they are visible, since formatting dates is slow under Hermes. */
 export interface Bar {
   amount: number;
-  name(): string;
-  tick(): string;
+  getName(): string;
+  getTick(): string;
   open?(): void;
 }
 
-interface Props {
+export interface SalesSeries {
+  /** A new `id` resets the selection to the highest bar. */
+  id: string;
   label: string;
   bars: Bar[];
-  /** With more bars than this, only the first and the last are named. */
-  mostTicks?: number;
+  /** With more bars than this, only the first and the last have a tick. */
+  maxTickCount?: number;
+}
+
+interface Props {
+  series: SalesSeries;
   currency: Currency;
 }
 
 /** A touch, a drag or a screen reader's swipe picks a bar, which the row below names and opens. */
 export const SalesChart = ({
-  label,
-  bars,
-  mostTicks = 4,
+  series: {id, label, bars, maxTickCount = 4},
   currency,
 }: Props): ReactNode => {
   const {colors} = useTheme();
   const format = useFormat();
-  const [width, setWidth] = useState(0);
-  const [picked, setPicked] = useState<number | null>(null);
+  // With this estimate, the bars need not wait for `onLayout`.
+  const [width, setWidth] = useState(
+    () => Dimensions.get('window').width - HORIZONTAL_INSET,
+  );
+  const [selection, setSelection] = useState({seriesId: '', index: 0});
   const amounts = bars.map(({amount}) => amount);
   const highest = Math.max(...amounts);
   const last = bars.length - 1;
-  const index = Math.min(picked ?? amounts.indexOf(highest), last);
+  const index =
+    selection.seriesId === id
+      ? Math.min(selection.index, last)
+      : amounts.indexOf(highest);
   const bar = bars[index];
   if (!bar || last === 0 || highest === 0) {
     return null;
   }
 
   const column = width / bars.length;
-  const barWidth = Math.min(column * 0.66, WIDEST_BAR);
+  const barWidth = Math.min(column * 0.66, MAX_BAR_WIDTH);
   const value = format.money(bar.amount, currency);
-  const tickEach = bars.length <= mostTicks;
-  const pick = (wanted: number): void =>
-    setPicked(Math.min(Math.max(wanted, 0), last));
+  const tickEach = bars.length <= maxTickCount;
+  const pick = (barIndex: number): void =>
+    setSelection({seriesId: id, index: Math.min(Math.max(barIndex, 0), last)});
   const follow = ({nativeEvent}: GestureResponderEvent): void =>
     pick(Math.floor(nativeEvent.locationX / column));
 
@@ -67,7 +82,7 @@ export const SalesChart = ({
         aria-valuemin={0}
         aria-valuemax={last}
         aria-valuenow={index}
-        aria-valuetext={`${bar.name()}: ${value}`}
+        aria-valuetext={`${bar.getName()}: ${value}`}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) =>
           pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
@@ -84,6 +99,7 @@ export const SalesChart = ({
               data={amounts.map((amount, at) => ({
                 value: amount,
                 frontColor: at === index ? colors.primary : colors.chartBar,
+                labelComponent: renderNoLabel,
               }))}
               width={width}
               height={HEIGHT}
@@ -107,7 +123,7 @@ export const SalesChart = ({
         <Divider />
         <View aria-hidden style={styles.ticks}>
           {bars.map(
-            ({tick}, at) =>
+            ({getTick}, at) =>
               (tickEach || at === 0 || at === last) && (
                 <Text
                   key={at}
@@ -116,14 +132,14 @@ export const SalesChart = ({
                   align="center"
                   numberOfLines={1}
                   style={tickEach ? styles.tick : styles.end}>
-                  {tick()}
+                  {getTick()}
                 </Text>
               ),
           )}
         </View>
       </View>
       <FigureRow
-        row={{id: 'picked', label: bar.name(), value}}
+        row={{id: 'picked', label: bar.getName(), value}}
         onPress={bar.open}
       />
     </View>

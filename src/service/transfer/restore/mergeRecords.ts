@@ -1,7 +1,12 @@
 import type {RecordOf, Stop, WalletAttempt} from '@farestub/core/model';
 import {NO_FIGURES, withExpense} from '@farestub/core/reports';
 import {keys} from '../../ledger/layout';
-import {NO_DAY, fileUnderDay, updateBook} from '../../ledger/records';
+import {
+  NO_DAY,
+  fileUnderDay,
+  saveDayBook,
+  updateBook,
+} from '../../ledger/records';
 import {parsePingIndex} from '../../ledger/trips';
 import type {EntryOf, TableKind} from '../backup/entries';
 import {resolveByRevision, resolveCashUp, resolveTrip} from './conflicts';
@@ -99,7 +104,7 @@ const MERGERS: {[Kind in TableKind]: RecordMerger<Kind>} = {
     for (const {id, day} of cashUps) {
       const book = (await tx.get(keys.day(day))) ?? NO_DAY;
       if (!book.cashUpIds.includes(id)) {
-        tx.put(keys.day(day), {...book, cashUpIds: [...book.cashUpIds, id]});
+        saveDayBook(tx, day, {...book, cashUpIds: [...book.cashUpIds, id]});
       }
     }
     const changes = await upsertRecords(

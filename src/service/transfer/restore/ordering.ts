@@ -1,5 +1,6 @@
 import {keys} from '../../ledger/layout';
 import type {Ledger} from '../../ledger/ledger';
+import {saveDayBook} from '../../ledger/records';
 import {numbersIn} from '../../ledger/serialRanges';
 import type {Transaction} from '../../ledger/transaction';
 import type {StoragePort} from '../../ports';
@@ -49,7 +50,7 @@ export const sortDayTrips = async (
   }));
   const trips = interleaveByTime(items, backupIds).map(({summary}) => summary);
   if (trips.some((summary, index) => summary !== book.trips[index])) {
-    tx.put(keys.day(day), {...book, trips});
+    saveDayBook(tx, day, {...book, trips});
   }
 };
 
