@@ -3,7 +3,7 @@ import type {ExportName, exportCsv} from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
 import {listDays} from '@farestub/core/time';
 import {inArray} from 'drizzle-orm';
-import type {Queryable} from '../db/connect';
+import type {Database} from '../db/connect';
 import {
   AUDIT_COLUMNS,
   CASH_UP_COLUMNS,
@@ -27,7 +27,7 @@ import {findTicketRuns, ticketChunks} from './tickets';
 import {tripListing} from './trips';
 
 type Scope = [
-  db: Queryable,
+  db: Database,
   operatorId: string,
   filter: RequestOf<typeof exportCsv>['query'],
 ];

@@ -9,6 +9,7 @@ import {
   listTrips,
 } from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
+import {eq} from 'drizzle-orm';
 import Papa from 'papaparse';
 import {createFleet} from '../../../test/support/fleet';
 import {
@@ -20,6 +21,7 @@ import {
 } from '../../../test/support/records';
 import {PESO, testRoute} from '../../../test/support/routes';
 import {startServer} from '../../../test/support/server';
+import {trips as tripsTable} from './schema';
 
 const YEN = {code: 'JPY', decimals: 0};
 const PERIOD = {from: '2027-01-01', to: '2027-02-28'};
@@ -163,6 +165,30 @@ describe('sales', () => {
       rows: [{key: 'route-2'}],
     });
     expect(await page(3)).toMatchObject({trips: 4, rowCount: 2, rows: []});
+  });
+
+  test('page each currency separately', async () => {
+    const {reports} = await read(getSales, {groupBy: 'route', pageSize: 1});
+    expect(reports).toMatchObject([
+      {currency: PESO, rowCount: 2, rows: [{amount: 10_200}]},
+      {currency: YEN, rowCount: 1, rows: [{amount: 1700}]},
+    ]);
+  });
+
+  test('are exact up to the largest safe integer', async () => {
+    const period = {from: '2027-05-01', to: '2027-05-01'};
+    for (const salesAmount of [Number.MAX_SAFE_INTEGER - 2, 1, 1]) {
+      const trip = fleet.newTrip({day: period.from});
+      await phone.send({trips: [trip]});
+      await server.db
+        .update(tripsTable)
+        .set({salesAmount})
+        .where(eq(tripsTable.id, trip.id));
+    }
+    const amount = Number.MAX_SAFE_INTEGER;
+    expect((await read(getSales, period)).reports).toMatchObject([
+      {totals: {sales: {amount}}, rows: [{amount}]},
+    ]);
   });
 
   test.each([

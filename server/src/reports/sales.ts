@@ -5,11 +5,12 @@ import type {
   SalesGroup,
   SalesRow,
 } from '@farestub/core/api/reports';
-import type {Currency} from '@farestub/core/model';
-import {and, count, desc, eq, sql, sum} from 'drizzle-orm';
-import type {SQL} from 'drizzle-orm';
-import type {Queryable} from '../db/connect';
+import {count, desc, sql, sum} from 'drizzle-orm';
+import type {Column, SQL} from 'drizzle-orm';
+import {isDeepStrictEqual} from 'node:util';
+import type {Database, Queryable} from '../db/connect';
 import {offsetOf} from '../db/paging';
+import {readConcurrently} from '../db/snapshot';
 import {tripsIn} from './filters';
 import {trips} from './schema';
 import {bySum, totalsOf} from './sums';
@@ -23,104 +24,131 @@ const PLANNER_SETTINGS = sql.raw(`
   set local jit = off;
   set local work_mem = '32MB'`);
 
-const sums = bySum(name => sum(trips[name]).mapWith(Number));
-
 const startOf = (unit: 'week' | 'month'): SQL =>
   sql`date_trunc('${sql.raw(unit)}', ${trips.day}::timestamp)::date`;
 
-/** A group with a `name` is ranked by its sales. One without is a run of days. */
-const GROUPS: Record<SalesGroup, {key: SQL; name?: SQL}> = {
-  day: {key: sql`${trips.day}`},
-  week: {key: startOf('week')},
-  month: {key: startOf('month')},
+interface Grouping {
+  key: SQL;
+  /** A row's label is the `name` on its last day in the period, or else its `key`. */
+  name?: SQL;
+  /** Ranked rows are ordered by sales and paged. Others come whole, ordered by `key`. */
+  isRanked: boolean;
+}
+
+const GROUPINGS: Record<SalesGroup, Grouping> = {
+  day: {key: sql`${trips.day}`, isRanked: false},
+  week: {key: startOf('week'), isRanked: false},
+  month: {key: startOf('month'), isRanked: false},
   route: {
     key: sql`${trips.routeId}`,
     name: sql`${trips.routeCode} || ' ' || ${trips.routeName}`,
+    isRanked: true,
   },
-  vehicle: {key: sql`${trips.vehicleNo}`, name: sql`${trips.vehicleNo}`},
-  conductor: {key: sql`${trips.staffId}`, name: sql`${trips.staffName}`},
+  vehicle: {key: sql`${trips.vehicleNo}`, isRanked: true},
+  conductor: {
+    key: sql`${trips.staffId}`,
+    name: sql`${trips.staffName}`,
+    isRanked: true,
+  },
 };
 
-/** What a route or person was called on its last day in the period, found without a sort. */
-const latest = (name: SQL): SQL<string> =>
-  sql`substr(max((${trips.day}::text || ${name}) collate "C"), 11)`;
+/**
+ * `sum(bigint)` allocates a 128-bit accumulator for each group; a double needs
+ * none. No column is negative, so the result is exact up to
+ * `Number.MAX_SAFE_INTEGER`, which is also the limit of the API's integers.
+ */
+const sumAsDouble = (column: Column): SQL =>
+  sql`sum(${column}::float8)::bigint`;
 
-const readRows = (
-  db: Queryable,
+const readTotals = async (
+  tx: Queryable,
   matches: SQL | undefined,
-  groupBy: SalesGroup,
-  page?: PageQuery,
-): Promise<{row: SalesRow; rowCount: number}[]> => {
-  const {key, name} = GROUPS[groupBy];
-  const keyText = sql<string>`${key}::text`;
-  const query = db
+): Promise<Pick<CurrencySales, 'currency' | 'trips' | 'totals'>[]> => {
+  await tx.execute(PLANNER_SETTINGS);
+  const rows = await tx
     .select({
-      row: {
-        key: keyText,
-        label: name ? latest(name) : keyText,
-        trips: count(),
-        tickets: sums.salesTickets,
-        passengers: sums.passengers,
-        cash: sums.cashPaidAmount,
-        ewallet: sums.ewalletPaidAmount,
-        amount: sums.salesAmount,
-        expenses: sums.expenses,
-        net: sql`${sums.salesAmount} - ${sums.expenses}`.mapWith(Number),
-      },
-      rowCount: sql`count(*) over ()`.mapWith(Number),
+      currency: trips.currency,
+      trips: count(),
+      sums: bySum(name => sum(trips[name]).mapWith(Number)),
     })
     .from(trips)
     .where(matches)
-    .groupBy(key)
-    .orderBy(...(name ? [desc(sums.salesAmount), key] : [key]));
-  return name && page
-    ? query.limit(page.pageSize).offset(offsetOf(page))
-    : query;
+    .groupBy(trips.currency)
+    .orderBy(desc(count()), trips.currency);
+  return rows.map(({sums, ...row}) => ({...row, totals: totalsOf(sums)}));
+};
+
+const readRows = async (
+  tx: Queryable,
+  matches: SQL | undefined,
+  groupBy: SalesGroup,
+  page?: PageQuery,
+): Promise<Pick<CurrencySales, 'currency' | 'rows' | 'rowCount'>[]> => {
+  const {key, name, isRanked} = GROUPINGS[groupBy];
+  // With its ten-character day as a prefix, the latest name is found without a sort.
+  const datedName = name
+    ? sql`max((${trips.day}::text || ${name}) collate "C")`
+    : sql`null`;
+  const groups = tx.$with('groups').as(
+    tx
+      .select({
+        currency: trips.currency,
+        key: key.as('key'),
+        datedName: datedName.as('dated_name'),
+        trips: count().as('trips'),
+        tickets: sumAsDouble(trips.salesTickets).as('tickets'),
+        passengers: sumAsDouble(trips.passengers).as('passengers'),
+        cash: sumAsDouble(trips.cashPaidAmount).as('cash'),
+        ewallet: sumAsDouble(trips.ewalletPaidAmount).as('ewallet'),
+        amount: sumAsDouble(trips.salesAmount).as('amount'),
+        expenses: sumAsDouble(trips.expenses).as('expenses'),
+      })
+      .from(trips)
+      .where(matches)
+      .groupBy(trips.currency, key),
+  );
+  const order = isRanked ? sql`amount desc, key` : sql`key`;
+  const limit =
+    isRanked && page
+      ? sql`limit ${page.pageSize} offset ${offsetOf(page)}`
+      : sql.empty();
+  const rowsInCurrency = sql`
+    select key, coalesce(substr(dated_name, 11), key::text) as label,
+      trips, tickets, passengers, cash, ewallet, amount, expenses,
+      amount - expenses as net
+    from ${groups} as candidates
+    where candidates.currency = ${groups}.currency
+    order by ${order} ${limit}`;
+  await tx.execute(PLANNER_SETTINGS);
+  return tx
+    .with(groups)
+    .select({
+      currency: groups.currency,
+      rows: sql<SalesRow[]>`(
+        select coalesce(json_agg(page order by ${order}), '[]')
+        from (${rowsInCurrency}) as page)`,
+      rowCount: count(),
+    })
+    .from(groups)
+    .groupBy(groups.currency);
 };
 
 /** Totals and rows come from one snapshot, so they agree while buses go on selling. */
-export const readSales = (
-  db: Queryable,
+export const readSales = async (
+  db: Database,
   operatorId: string,
   filter: SalesFilter,
   page?: PageQuery,
-): Promise<CurrencySales[]> =>
-  db.transaction(
-    async tx => {
-      const matches = tripsIn(operatorId, filter);
-      const rowsIn = (
-        currency: Currency,
-        slice?: PageQuery,
-      ): ReturnType<typeof readRows> =>
-        readRows(
-          tx,
-          and(matches, eq(trips.currency, currency)),
-          filter.groupBy,
-          slice,
-        );
-      await tx.execute(PLANNER_SETTINGS);
-      const currencies = await tx
-        .select({currency: trips.currency, tripCount: count(), sums})
-        .from(trips)
-        .where(matches)
-        .groupBy(trips.currency)
-        .orderBy(desc(count()), trips.currency);
-      const reports: CurrencySales[] = [];
-      for (const {currency, tripCount, sums: added} of currencies) {
-        const rows = await rowsIn(currency, page);
-        const [counted] =
-          rows.length > 0
-            ? rows
-            : await rowsIn(currency, {page: 1, pageSize: 1});
-        reports.push({
-          currency,
-          trips: tripCount,
-          totals: totalsOf(added),
-          rows: rows.map(({row}) => row),
-          rowCount: counted?.rowCount ?? 0,
-        });
-      }
-      return reports;
-    },
-    {isolationLevel: 'repeatable read', accessMode: 'read only'},
+): Promise<CurrencySales[]> => {
+  const matches = tripsIn(operatorId, filter);
+  const [rowsByCurrency, totalsByCurrency] = await readConcurrently(
+    db,
+    tx => readRows(tx, matches, filter.groupBy, page),
+    tx => readTotals(tx, matches),
   );
+  return totalsByCurrency.flatMap(totals =>
+    rowsByCurrency
+      .filter(({currency}) => isDeepStrictEqual(currency, totals.currency))
+      .map(rows => ({...totals, ...rows})),
+  );
+};

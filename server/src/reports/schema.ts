@@ -16,7 +16,9 @@ import {bySum} from './sums';
 
 /**
  * Each trip with its totals, written with every batch that changes them.
- * Reports add these rows up and read no tickets.
+ * Reports add these rows up and read no tickets. PostgreSQL decodes a row up to
+ * the last column that a query uses, so the columns that reports group by
+ * precede the sums.
  */
 export const trips = pgTable(
   'trips',
@@ -26,20 +28,20 @@ export const trips = pgTable(
     deviceKey: integer().notNull(),
     day: date().notNull(),
     startedAt: instant().notNull(),
-    ...bySum(() => bigint({mode: 'number'}).notNull()),
-    rev: integer().notNull(),
-    configVersion: integer().notNull(),
-    onBoard: integer().notNull(),
-    currentStageOrder: smallint().notNull(),
-    lockedBelowOrder: smallint().notNull(),
     currency: currency().notNull(),
-    status: text({enum: ['open', 'closed']}).notNull(),
     routeId: text().notNull(),
     vehicleNo: text().notNull(),
     staffId: text().notNull(),
     routeCode: text().notNull(),
     routeName: text().notNull(),
     staffName: text().notNull(),
+    ...bySum(() => bigint({mode: 'number'}).notNull()),
+    rev: integer().notNull(),
+    configVersion: integer().notNull(),
+    onBoard: integer().notNull(),
+    currentStageOrder: smallint().notNull(),
+    lockedBelowOrder: smallint().notNull(),
+    status: text({enum: ['open', 'closed']}).notNull(),
     direction: text().$type<Direction>().notNull(),
     searchText: text().notNull(),
     notes: text().notNull(),

@@ -29,7 +29,10 @@ const tallyReaders = (
   [`${name}Amount`, totals => tallyOf(totals).amount],
 ];
 
+// This is also the column order in `trips`: the sums in a report's rows come first.
 const READERS = {
+  passengers: totals => totals.passengers,
+  expenses: totals => totals.expenses,
   ...(Object.fromEntries([
     ...tallyReaders('sales', totals => totals.sales),
     ...PAYMENTS.flatMap(payment =>
@@ -39,8 +42,6 @@ const READERS = {
       tallyReaders(type, totals => totals.byType[type]),
     ),
   ]) as Record<TallySum, Reader>),
-  passengers: totals => totals.passengers,
-  expenses: totals => totals.expenses,
   voidTickets: totals => totals.voids.length,
   voidAmount: totals => sumAmounts(totals.voids),
   duplicates: totals => totals.duplicates,
