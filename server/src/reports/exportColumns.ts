@@ -9,7 +9,8 @@ import type {
 import type {CsvValue} from '@farestub/core/csv';
 import type {Currency, Expense} from '@farestub/core/model';
 import {plainAmount} from '@farestub/core/money';
-import {cashDifference, cashToHandIn} from '@farestub/core/reports';
+import {cashDifference, cashToHandIn, netOf} from '@farestub/core/reports';
+import type {ExportTrip} from './trips';
 
 /** Each column's heading, and how it reads a row. */
 export type Columns<Row> = Record<string, (row: Row) => CsvValue>;
@@ -31,25 +32,25 @@ const CREW: Columns<
   Staff: row => row.staffName,
 };
 
-export const TRIP_COLUMNS: Columns<TripRow> = {
+export const TRIP_COLUMNS: Columns<ExportTrip> = {
   Day: trip => trip.day,
   'Started at (UTC)': trip => utc(trip.startedAt),
   'Ended at (UTC)': trip => utc(trip.endedAt),
   ...CREW,
   Direction: trip => trip.direction,
-  'First serial': trip => trip.serials?.first,
-  'Last serial': trip => trip.serials?.last,
-  Tickets: ({totals}) => totals.sales.tickets,
-  Passengers: ({totals}) => totals.passengers,
-  Cash: money(({totals}) => totals.byPayment.cash.amount),
-  'E-wallet': money(({totals}) => totals.byPayment.ewallet.amount),
-  Sales: money(({totals}) => totals.sales.amount),
-  Expenses: money(({totals}) => totals.expenses),
-  Net: money(({totals}) => totals.net),
+  'First serial': trip => trip.firstSerial,
+  'Last serial': trip => trip.lastSerial,
+  Tickets: trip => trip.sales.tickets,
+  Passengers: trip => trip.passengers,
+  Cash: money(trip => trip.cashPaidAmount),
+  'E-wallet': money(trip => trip.ewalletPaidAmount),
+  Sales: money(trip => trip.sales.amount),
+  Expenses: money(trip => trip.expenses),
+  Net: money<ExportTrip>(netOf),
   Currency: trip => trip.currency.code,
-  Voids: ({totals}) => totals.voids.tickets,
-  'Voided amount': money(({totals}) => totals.voids.amount),
-  Duplicates: ({totals}) => totals.duplicates,
+  Voids: trip => trip.voidTickets,
+  'Voided amount': money(trip => trip.voidAmount),
+  Duplicates: trip => trip.duplicates,
   Notes: trip => trip.notes,
   'Device id': trip => trip.deviceId,
   'Trip id': trip => trip.id,
@@ -79,7 +80,7 @@ export const salesColumns = (
   Currency: row => row.currency.code,
 });
 
-export const EXPENSE_COLUMNS: Columns<TripRow & {expense: Expense}> = {
+export const EXPENSE_COLUMNS: Columns<ExportTrip & {expense: Expense}> = {
   Day: trip => trip.day,
   'Entered at (UTC)': ({expense}) => utc(expense.createdAt),
   ...CREW,

@@ -22,9 +22,8 @@ import {
 import {readSales} from './sales';
 import {trips as tripsTable} from './schema';
 import {readChunks} from './slices';
-import type {Listing} from './slices';
-import {findTicketRuns, ticketChunks} from './tickets';
-import {tripListing} from './trips';
+import {findTicketRuns, readTicketChunks} from './tickets';
+import {readTripChunks} from './trips';
 
 type Scope = [
   db: Database,
@@ -38,22 +37,28 @@ const linesOf = <Row>(columns: Columns<Row>, rows: Row[]): string => {
   return csvRows(rows.map(row => cells.map(cell => cell(row))));
 };
 
-const whole = <Row extends {id: string}>(
-  listing: (...scope: Scope) => Listing<Row>,
+const createExport = <Row>(
+  readRows: (...scope: Scope) => AsyncGenerator<Row[]>,
   columns: Columns<Row>,
 ): Export =>
   async function* (...scope) {
     yield csvHeader(Object.keys(columns));
-    for await (const rows of readChunks(listing(...scope))) {
+    for await (const rows of readRows(...scope)) {
       yield linesOf(columns, rows);
     }
   };
 
 /** Each file's text, chunk by chunk. */
 export const CSV_EXPORTS: Record<ExportName, Export> = {
-  trips: whole(tripListing, TRIP_COLUMNS),
-  'cash-ups': whole(cashUpListing, CASH_UP_COLUMNS),
-  audits: whole(auditListing, AUDIT_COLUMNS),
+  trips: createExport(readTripChunks, TRIP_COLUMNS),
+  'cash-ups': createExport(
+    (...scope) => readChunks(cashUpListing(...scope)),
+    CASH_UP_COLUMNS,
+  ),
+  audits: createExport(
+    (...scope) => readChunks(auditListing(...scope)),
+    AUDIT_COLUMNS,
+  ),
 
   // No index orders inspections, so each chunk scans every trip of its period.
   async *inspections(db, operatorId, filter) {
@@ -69,7 +74,7 @@ export const CSV_EXPORTS: Record<ExportName, Export> = {
 
   async *tickets(db, operatorId, filter) {
     yield csvHeader(SALES_COLUMNS);
-    for await (const trips of readChunks(tripListing(db, operatorId, filter))) {
+    for await (const trips of readTripChunks(db, operatorId, filter)) {
       const runs = await findTicketRuns(
         db,
         inArray(
@@ -77,20 +82,24 @@ export const CSV_EXPORTS: Record<ExportName, Export> = {
           trips.map(({id}) => id),
         ),
       );
-      for (const trip of trips) {
-        const run = runs.find(({tripId}) => tripId === trip.id);
-        for await (const tickets of run ? ticketChunks(db, run) : []) {
-          yield csvRows(
-            tickets.map(ticket => salesRow(trip, run?.stages ?? [], ticket)),
-          );
-        }
+      const runsByTripId = new Map(runs.map(run => [run.tripId, run]));
+      const orderedRuns = trips.flatMap(trip => {
+        const run = runsByTripId.get(trip.id);
+        return run ? [{...run, trip}] : [];
+      });
+      for await (const chunk of readTicketChunks(db, orderedRuns)) {
+        yield csvRows(
+          chunk.flatMap(({run, tickets}) =>
+            tickets.map(ticket => salesRow(run.trip, run.stages ?? [], ticket)),
+          ),
+        );
       }
     }
   },
 
   async *expenses(db, operatorId, filter) {
     yield csvHeader(Object.keys(EXPENSE_COLUMNS));
-    for await (const trips of readChunks(tripListing(db, operatorId, filter))) {
+    for await (const trips of readTripChunks(db, operatorId, filter)) {
       const expenses = await expensesOf(
         db,
         trips.map(({id}) => id),

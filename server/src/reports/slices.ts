@@ -46,7 +46,7 @@ export async function* readChunks<Row extends {id: string}>({
   table,
   order,
   read,
-}: Listing<Row>): AsyncGenerator<Row[]> {
+}: Omit<Listing<Row>, 'count'>): AsyncGenerator<Row[]> {
   const columns = [...order, table.id];
   const key = sql.join(columns, sql`, `);
   let last: Row | undefined;

@@ -1,7 +1,7 @@
 import type {Page, PageQuery} from '@farestub/core/api/paging';
 import {ticketId, ticketSchema} from '@farestub/core/model';
 import type {Stop, Ticket} from '@farestub/core/model';
-import {and, between, eq} from 'drizzle-orm';
+import {and, between, eq, gt, or} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {offsetOf} from '../db/paging';
@@ -12,7 +12,8 @@ import {fieldsOf} from './filters';
 import {trips} from './schema';
 import {onItsDevice} from './trips';
 
-const CHUNK_TICKETS = 2_000;
+const CHUNK_TICKETS = 1_000;
+const MAX_RUNS_PER_QUERY = 25;
 
 const ticketFields = fieldsOf(tickets, ticketSchema.omit({id: true}));
 
@@ -52,23 +53,26 @@ const isIn = ({tripId, deviceKey, first, last}: TicketRun): SQL | undefined =>
     eq(tickets.tripId, tripId),
   );
 
-const readTickets = async (
+type TicketRow = Omit<Ticket, 'id'>;
+
+const readTicketRows = (
   db: Queryable,
-  ticketRun: TicketRun,
-  {limit, offset}: {limit: number; offset: number},
-): Promise<Ticket[]> => {
-  const rows = await db
+  matches: SQL | undefined,
+  limit: number,
+  offset = 0,
+): Promise<TicketRow[]> =>
+  db
     .select(ticketFields)
     .from(tickets)
-    .where(isIn(ticketRun))
+    .where(matches)
     .orderBy(tickets.serial)
     .limit(limit)
     .offset(offset);
-  return rows.map(row => ({
-    id: ticketId(ticketRun.deviceId, row.serial),
-    ...row,
-  }));
-};
+
+const pickTickets = (rows: TicketRow[], run: TicketRun): Ticket[] =>
+  rows
+    .filter(row => row.tripId === run.tripId)
+    .map(row => Object.assign(row, {id: ticketId(run.deviceId, row.serial)}));
 
 export const ticketPage = async (
   db: Queryable,
@@ -78,29 +82,54 @@ export const ticketPage = async (
 ): Promise<Page<Ticket>> => {
   const isOwnTrip = and(eq(trips.operatorId, operatorId), eq(trips.id, tripId));
   const ticketRun = found(await findTicketRuns(db, isOwnTrip), 'trip');
-  const [items, total] = await Promise.all([
-    readTickets(db, ticketRun, {
-      limit: query.pageSize,
-      offset: offsetOf(query),
-    }),
+  const [rows, total] = await Promise.all([
+    readTicketRows(db, isIn(ticketRun), query.pageSize, offsetOf(query)),
     db.$count(tickets, isIn(ticketRun)),
   ]);
-  return {items, total};
+  return {items: pickTickets(rows, ticketRun), total};
 };
 
-export async function* ticketChunks(
+/** A batch is either one run, or several that span fewer than `CHUNK_TICKETS` serials. */
+const batchRuns = <Run extends TicketRun>(runs: Run[]): Run[][] => {
+  const batches: Run[][] = [];
+  let batchSpan = 0;
+  for (const run of runs) {
+    if (run.first === null || run.last === null) {
+      continue;
+    }
+    const runSpan = run.last - run.first + 1;
+    const batch = batches.at(-1);
+    if (
+      batch &&
+      batch.length < MAX_RUNS_PER_QUERY &&
+      batchSpan + runSpan < CHUNK_TICKETS
+    ) {
+      batch.push(run);
+      batchSpan += runSpan;
+    } else {
+      batches.push([run]);
+      batchSpan = runSpan;
+    }
+  }
+  return batches;
+};
+
+/** In the order of `runs`, then by serial. Each chunk is one query. */
+export async function* readTicketChunks<Run extends TicketRun>(
   db: Queryable,
-  ticketRun: TicketRun,
-): AsyncGenerator<Ticket[]> {
-  let {first} = ticketRun;
-  while (first !== null) {
-    const chunk = await readTickets(
-      db,
-      {...ticketRun, first},
-      {limit: CHUNK_TICKETS, offset: 0},
-    );
-    yield chunk;
-    const reached = chunk[CHUNK_TICKETS - 1]?.serial ?? ticketRun.last;
-    first = reached === null || reached === ticketRun.last ? null : reached + 1;
+  runs: Run[],
+): AsyncGenerator<{run: Run; tickets: Ticket[]}[]> {
+  for (const batch of batchRuns(runs)) {
+    const isInBatch = or(...batch.map(isIn));
+    let lastRow: TicketRow | undefined;
+    do {
+      const rows = await readTicketRows(
+        db,
+        and(isInBatch, lastRow && gt(tickets.serial, lastRow.serial)),
+        CHUNK_TICKETS,
+      );
+      yield batch.map(run => ({run, tickets: pickTickets(rows, run)}));
+      lastRow = rows[CHUNK_TICKETS - 1];
+    } while (lastRow);
   }
 }

@@ -1,6 +1,8 @@
 import type {TripDetail, TripFilter, TripRow} from '@farestub/core/api/reports';
+import type {SalesTrip} from '@farestub/core/csv';
 import {inspectionSchema, tripSchema} from '@farestub/core/model';
 import {stageRows} from '@farestub/core/reports';
+import type {Totals} from '@farestub/core/reports';
 import {and, desc, eq} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
 import {found} from '../http/errors';
@@ -10,12 +12,15 @@ import {inspections, itineraries, pings, tripBooks} from '../sync/schema';
 import {eqIfGiven, fieldsOf, tripsIn} from './filters';
 import {expensesOf} from './records';
 import {trips} from './schema';
+import {readChunks} from './slices';
 import type {Listing} from './slices';
 import {bySum, totalsOf} from './sums';
 import type {Sums} from './sums';
 
 /** A day of them. A trip left open for longer shows its latest. */
 const MAX_PINGS = 3_000;
+
+const TRIP_ORDER = [trips.day, trips.startedAt];
 
 /** Select these from `trips` joined to `devices`, and pass each row to `tripRowOf`. */
 export const tripRowFields = {
@@ -62,7 +67,7 @@ export const tripListing = (
   );
   return {
     table: trips,
-    order: [trips.day, trips.startedAt],
+    order: TRIP_ORDER,
     count: () => db.$count(trips, matches),
     read: ({after, orderBy, limit, offset}) =>
       db
@@ -76,6 +81,67 @@ export const tripListing = (
         .then(rows => rows.map(tripRowOf)),
   };
 };
+
+export interface ExportTrip
+  extends
+    SalesTrip,
+    Pick<TripRow, 'startedAt' | 'endedAt' | 'notes' | 'deviceId'>,
+    Pick<Totals, 'sales' | 'passengers' | 'expenses' | 'duplicates'>,
+    Pick<
+      Sums,
+      'cashPaidAmount' | 'ewalletPaidAmount' | 'voidTickets' | 'voidAmount'
+    > {
+  firstSerial: number | null;
+  lastSerial: number | null;
+}
+
+// Half the columns of `tripRowFields`: an export spends its time decoding values.
+const exportTripFields = {
+  id: trips.id,
+  day: trips.day,
+  startedAt: trips.startedAt,
+  endedAt: trips.endedAt,
+  routeCode: trips.routeCode,
+  routeName: trips.routeName,
+  direction: trips.direction,
+  vehicleNo: trips.vehicleNo,
+  staffName: trips.staffName,
+  notes: trips.notes,
+  currency: trips.currency,
+  firstSerial: trips.firstSerial,
+  lastSerial: trips.lastSerial,
+  deviceId: devices.id,
+  sales: {
+    tickets: trips.salesTickets,
+    qty: trips.salesQty,
+    amount: trips.salesAmount,
+  },
+  passengers: trips.passengers,
+  cashPaidAmount: trips.cashPaidAmount,
+  ewalletPaidAmount: trips.ewalletPaidAmount,
+  expenses: trips.expenses,
+  voidTickets: trips.voidTickets,
+  voidAmount: trips.voidAmount,
+  duplicates: trips.duplicates,
+};
+
+export const readTripChunks = (
+  db: Queryable,
+  operatorId: string,
+  filter: TripFilter,
+): AsyncGenerator<ExportTrip[]> =>
+  readChunks({
+    table: trips,
+    order: TRIP_ORDER,
+    read: ({after, orderBy, limit}) =>
+      db
+        .select(exportTripFields)
+        .from(trips)
+        .innerJoin(devices, onItsDevice)
+        .where(and(tripsIn(operatorId, filter), after))
+        .orderBy(...orderBy)
+        .limit(limit),
+  });
 
 export const readTrip = async (
   db: Queryable,
