@@ -9,6 +9,7 @@ import {
   listTrips,
 } from '@farestub/core/api/reports';
 import {SALES_COLUMNS, csvHeader, csvRows, salesRow} from '@farestub/core/csv';
+import {listDays} from '@farestub/core/time';
 import {eq} from 'drizzle-orm';
 import Papa from 'papaparse';
 import {createFleet} from '../../../test/support/fleet';
@@ -285,6 +286,22 @@ describe('an export', () => {
       expect(row.Vehicle).toBe("'=1+1");
     },
   );
+
+  test('of tickets is ordered by trip when phones share serials', async () => {
+    const period = {from: '2027-04-01', to: '2027-04-30'};
+    const trips = listDays(period).map(day => fleet.newTrip({day}));
+    const phones = [await fleet.addPhone(), await fleet.addPhone()];
+    const expectedIds: string[] = [];
+    for (const [index, trip] of trips.entries()) {
+      const sender = phones[index % 2];
+      const firstSerial = trips.length - index;
+      const tickets = sender.tickets(trip, firstSerial, firstSerial + 1);
+      await sender.send({trips: [trip], tickets});
+      expectedIds.push(...tickets.map(({id}) => id));
+    }
+    const rows = await exported('tickets', period);
+    expect(rows.map(row => row['Ticket id'])).toEqual(expectedIds);
+  });
 
   test('that spans many chunks has each row once', async () => {
     const period = {from: '2027-06-01', to: '2027-06-01'};
