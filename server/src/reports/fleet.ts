@@ -19,6 +19,7 @@ import {holdsEveryWord, offsetOf} from '../db/paging';
 import {devices} from '../people/schema';
 import {itineraries, tripBooks} from '../sync/schema';
 import {eqIfGiven} from './filters';
+import {AGGREGATE_PLANNER_SETTINGS} from './planner';
 import {trips} from './schema';
 import {onItsDevice, tripRowFields, tripRowOf} from './trips';
 
@@ -65,18 +66,23 @@ export const readFleet = async (
       .leftJoin(itineraries, eq(itineraries.id, trips.id))
       .where(inArray(trips.id, onPage))
       .orderBy(...ORDER),
-    db
-      .select({
-        currency: trips.currency,
-        amount: sum(trips.salesAmount).mapWith(Number),
-        buses: count(),
-        onBoard: sum(trips.onBoard).mapWith(Number),
-        silent: sql`count(*) filter (where ${isSilent})`.mapWith(Number),
-      })
-      .from(trips)
-      .innerJoin(devices, onItsDevice)
-      .where(matches)
-      .groupBy(trips.currency),
+    db.transaction(async tx => {
+      await tx.execute(AGGREGATE_PLANNER_SETTINGS);
+      // Keeps other operators' devices out of the hash join.
+      const isOwnDevice = eq(devices.operatorId, operatorId);
+      return tx
+        .select({
+          currency: trips.currency,
+          amount: sum(trips.salesAmount).mapWith(Number),
+          buses: count(),
+          onBoard: sum(trips.onBoard).mapWith(Number),
+          silent: sql`count(*) filter (where ${isSilent})`.mapWith(Number),
+        })
+        .from(trips)
+        .innerJoin(devices, onItsDevice)
+        .where(and(matches, isOwnDevice))
+        .groupBy(trips.currency);
+    }),
   ]);
   const overAll = (name: 'buses' | 'onBoard' | 'silent'): number =>
     byCurrency.reduce((total, row) => total + row[name], 0);
