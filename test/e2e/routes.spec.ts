@@ -84,6 +84,18 @@ test.describe('a new route', () => {
   });
 });
 
+test('a coordinate pair entered as the latitude sets both coordinates', async ({
+  phone,
+}) => {
+  await openRouteEditor(phone, 'Stages');
+  await phone.button('Stage 1: Terminal').click();
+  await phone.field('Latitude').clear();
+  await phone.field('Latitude').pressSequentially('19.4326° N, 99.1332° W');
+  await phone.button('Done').click();
+  const {stages} = await saveAndReadRoute(phone);
+  expect(stages[0]).toMatchObject({lat: 19.4326, lng: -99.1332});
+});
+
 test.describe('out-of-range stage values', () => {
   test.beforeEach(async ({phone}) => {
     await openRouteEditor(phone, 'Stages');

@@ -1,5 +1,6 @@
+import {parseDegrees} from '../coordinates';
+import type {Axis} from '../coordinates';
 import type {Stop} from '../model';
-import {parseDecimal} from '../money';
 import {isRefusal} from '../refusal';
 import {withoutFloatMarks} from './amounts';
 import {shorten} from './cells';
@@ -9,26 +10,17 @@ type Coordinates = Pick<Stop, 'lat' | 'lng'>;
 
 const NOWHERE: Coordinates = {lat: null, lng: null};
 const LONGEST = 40;
+const MAX_DEGREES: Record<Axis, number> = {lat: 90, lng: 180};
 
-/** `compass` is the letters for the positive and the negative side. */
-const degreesOf = (
-  cell: string,
-  compass: string,
-  most: number,
-): number | null => {
-  const text = shorten(cell, LONGEST).toUpperCase();
-  const side = [...compass].find(
-    letter => text.startsWith(letter) || text.endsWith(letter),
-  );
-  const number = side ? text.replace(side, '').trim() : text;
+/** Returns `null` if `cell` is unreadable or out of range. */
+const readDegrees = (cell: string, axis: Axis): number | null => {
+  const text = shorten(cell, LONGEST);
   try {
-    const degrees = parseDecimal(
-      number.includes('E') ? withoutFloatMarks(number) : number,
+    const degrees = parseDegrees(
+      /e/i.test(text) ? withoutFloatMarks(text) : text,
+      axis,
     );
-    if (Math.abs(degrees) > most || (side && degrees < 0)) {
-      return null;
-    }
-    return side === compass[1] ? -degrees : degrees;
+    return Math.abs(degrees) > MAX_DEGREES[axis] ? null : degrees;
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;
@@ -49,8 +41,8 @@ export const readCoordinates = (
     }
     return NOWHERE;
   }
-  const lat = degreesOf(cells.lat, 'NS', 90);
-  const lng = degreesOf(cells.lng, 'EW', 180);
+  const lat = readDegrees(cells.lat, 'lat');
+  const lng = readDegrees(cells.lng, 'lng');
   if (lat === null) {
     complain('latitudeInvalid', {value: shorten(cells.lat, LONGEST)}, row);
   }

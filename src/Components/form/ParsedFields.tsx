@@ -18,6 +18,8 @@ interface Notation<Value> {
   read(text: string): Value;
   write(value: Value): string;
   showBound?(bound: number): string;
+  /** Called after the form has received the parsed value. */
+  onTextEntered?(text: string): void;
 }
 
 interface Typed {
@@ -42,6 +44,7 @@ const ParsedInput = <Values extends FieldValues, Output, Value>({
   read,
   write,
   showBound,
+  onTextEntered,
   ...props
 }: Bound<InputProps, Values, Output> & Notation<Value>): ReactNode => {
   const {t} = useTranslation();
@@ -70,6 +73,7 @@ const ParsedInput = <Values extends FieldValues, Output, Value>({
         const next = interpret(text, read);
         setTyped(next);
         field.onChange(next.value);
+        onTextEntered?.(text);
       }}
       onBlur={event => {
         // Shows how the text was understood.
@@ -101,9 +105,11 @@ export const FormAmount = <Values extends FieldValues, Output>({
 };
 
 /** A signed number with any decimals, such as a latitude. */
-export const FormDecimal = <Values extends FieldValues, Output>(
-  props: Bound<InputProps, Values, Output>,
-): ReactNode => {
+export const FormDecimal = <Values extends FieldValues, Output>({
+  read = parseDecimal,
+  ...props
+}: Bound<InputProps, Values, Output> &
+  Partial<Pick<Notation<number>, 'read' | 'onTextEntered'>>): ReactNode => {
   const format = useFormat();
   return (
     <ParsedInput
@@ -112,7 +118,7 @@ export const FormDecimal = <Values extends FieldValues, Output>(
         Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
       }
       {...props}
-      read={parseDecimal}
+      read={read}
       write={format.plainNumber}
       showBound={format.number}
     />

@@ -2,6 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
+import {parseDegrees, splitCoordinatePair} from '@farestub/core/coordinates';
+import type {Axis} from '@farestub/core/coordinates';
 import {LIMITS, stopSchema} from '@farestub/core/model';
 import {
   Button,
@@ -54,6 +56,22 @@ export const StageSheet = ({
   });
   const {control} = form;
 
+  const setPosition = ({lat, lng}: Record<Axis, number>): void => {
+    form.setValue('lat', lat, {shouldDirty: true});
+    form.setValue('lng', lng, {shouldDirty: true});
+    form.clearErrors(['lat', 'lng']);
+  };
+
+  const applyCoordinatePair = (text: string): void => {
+    const pair = splitCoordinatePair(text);
+    if (pair) {
+      setPosition({
+        lat: parseDegrees(pair.lat, 'lat'),
+        lng: parseDegrees(pair.lng, 'lng'),
+      });
+    }
+  };
+
   const remove = async (): Promise<void> => {
     const sure =
       stage.fareOrder === null ||
@@ -99,16 +117,14 @@ export const StageSheet = ({
             name={name}
             label={t(`stage.${name}`)}
             placeholder={t('stage.optional')}
+            read={text =>
+              parseDegrees(splitCoordinatePair(text)?.[name] ?? text, name)
+            }
+            onTextEntered={applyCoordinatePair}
           />
         ))}
       </Row>
-      <MyPosition
-        onFound={position => {
-          form.setValue('lat', position.lat, {shouldDirty: true});
-          form.setValue('lng', position.lng, {shouldDirty: true});
-          form.clearErrors(['lat', 'lng']);
-        }}
-      />
+      <MyPosition onFound={setPosition} />
       <View style={styles.actions}>
         <Button label={t('common.done')} onPress={form.submit} />
         {!isNew && (

@@ -1,6 +1,7 @@
+import {parseDegrees, splitCoordinatePair} from '@farestub/core/coordinates';
+import type {Axis} from '@farestub/core/coordinates';
 import {orderField, stopSchema} from '@farestub/core/model';
 import type {Stop} from '@farestub/core/model';
-import {parseDecimal} from '@farestub/core/money';
 import {SimpleGrid, TextInput} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {z} from 'zod';
@@ -8,17 +9,15 @@ import {failureOf} from '../../../api';
 import {FormModal} from '../../../forms';
 import {UnitInput} from '../UnitInput';
 
-const typedDegrees = z.string().transform((text, context) => {
-  try {
-    return text.trim() ? parseDecimal(text) : null;
-  } catch (thrown) {
-    context.addIssue(failureOf(thrown).message);
-    return z.NEVER;
-  }
-});
-
-/** As maps copy a place: `14.5995, 120.9842`. */
-const PAIR = /^\s*(-?\d+\.\d+)[,;\s]+(-?\d+\.\d+)\s*$/;
+const createDegreesField = (axis: Axis): z.ZodType<number | null, string> =>
+  z.string().transform((text, context) => {
+    try {
+      return text.trim() ? parseDegrees(text, axis) : null;
+    } catch (thrown) {
+      context.addIssue(failureOf(thrown).message);
+      return z.NEVER;
+    }
+  });
 
 interface Props {
   title: string;
@@ -44,7 +43,11 @@ export const StageForm = ({
     schema={z.object({
       order: orderField.max(lastOrder),
       stop: z
-        .object({...stopSchema.shape, lat: typedDegrees, lng: typedDegrees})
+        .object({
+          ...stopSchema.shape,
+          lat: createDegreesField('lat'),
+          lng: createDegreesField('lng'),
+        })
         .pipe(stopSchema),
     })}
     initialValues={{
@@ -68,12 +71,13 @@ export const StageForm = ({
             autoComplete="off"
             {...getInputProps('stop.lat')}
             onPaste={event => {
-              const [, lat, lng] =
-                PAIR.exec(event.clipboardData.getData('text')) ?? [];
-              if (lat && lng) {
+              const pair = splitCoordinatePair(
+                event.clipboardData.getData('text'),
+              );
+              if (pair) {
                 event.preventDefault();
-                setFieldValue('stop.lat', lat);
-                setFieldValue('stop.lng', lng);
+                setFieldValue('stop.lat', pair.lat);
+                setFieldValue('stop.lng', pair.lng);
               }
             }}
           />
