@@ -1,6 +1,6 @@
 import {sumAmounts} from '../fares';
 import type {PrintTemplate, Ticket, Trip} from '../model';
-import {kindLabel, routeLabel, serialSpan, ticketKind} from '../reports';
+import {getKindLabelKey, routeLabel, serialSpan, ticketKind} from '../reports';
 import type {Wording} from '../reports';
 import {stageName} from '../stages';
 import {RULE, centered, paragraph, row, withTemplate} from './document';
@@ -48,7 +48,7 @@ const slipBody = (
     const {serial, qty, amount, payment, paymentRef} = ticket;
     const paid = payment === 'cash' || payment === 'ewallet';
     return row(
-      `#${serial} ${kindLabel(ticketKind(ticket), wording)}`,
+      `#${serial} ${wording.t(getKindLabelKey(ticketKind(ticket)))}`,
       money(amount),
       {
         note: `${qty} x ${paid ? money(amount / qty) : paymentRef}`,

@@ -5,7 +5,7 @@ import {isUnderWay, stageName} from '../stages';
 import {voidSection} from './salesSections';
 import {
   fixedRows,
-  kindLabel,
+  getKindLabelKey,
   sectionOf,
   serialSpan,
   ticketKind,
@@ -57,7 +57,7 @@ const rowsByKind = (tickets: Ticket[], wording: Wording): SheetRow[] =>
     .filter(({held}) => held.length > 0)
     .map(({id, held}) => ({
       id,
-      label: kindLabel(id, wording),
+      label: wording.t(getKindLabelKey(id)),
       value: wording.number(held.reduce((sum, {qty}) => sum + qty, 0)),
       note: held
         .map(({serial, qty}) => `#${serial}${qty > 1 ? `x${qty}` : ''}`)

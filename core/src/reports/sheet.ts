@@ -70,8 +70,10 @@ export const ticketKind = ({
 }: Pick<Ticket, 'type' | 'payment'>): TicketKind =>
   payment === 'pass' ? payment : type;
 
-export const kindLabel = (kind: TicketKind, {t}: Wording): string =>
-  t(kind === 'pass' ? 'paymentMethods.pass' : `ticketTypes.${kind}`);
+export const getKindLabelKey = (
+  kind: TicketKind,
+): 'paymentMethods.pass' | `ticketTypes.${Ticket['type']}` =>
+  kind === 'pass' ? 'paymentMethods.pass' : `ticketTypes.${kind}`;
 
 export const tripFacts = (trip: Trip, wording: Wording): SheetRow[] => {
   const row = fixedRows(wording);

@@ -6,6 +6,7 @@ import {useDebouncedValue} from '@mantine/hooks';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useRead} from '../api';
+import {getClearButtonProps} from './clearButton';
 
 const SOURCES = {route: listRoutes, staff: listStaff};
 const OPTIONS_SHOWN = 30;
@@ -53,11 +54,7 @@ export const Lookup = ({of, value, onChange, ...rest}: Props): ReactNode => {
       onChange={(chosen, item) => onChange(chosen === null ? null : item)}
       onSearchChange={setTyped}
       onDropdownOpen={() => setWanted(true)}
-      clearButtonProps={{
-        'aria-label': 'Clear',
-        'aria-hidden': false,
-        tabIndex: 0,
-      }}
+      clearButtonProps={getClearButtonProps('Clear')}
       nothingFoundMessage={
         failure?.message ?? (data ? 'Nothing matches' : 'Loading…')
       }

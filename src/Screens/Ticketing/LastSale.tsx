@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sumAmounts} from '@farestub/core/fares';
 import type {Ticket} from '@farestub/core/model';
-import {routeLabel, serialSpan, ticketKind} from '@farestub/core/reports';
+import {
+  getKindLabelKey,
+  routeLabel,
+  serialSpan,
+  ticketKind,
+} from '@farestub/core/reports';
 import {Icon, Row, Sheet, Text, Touchable} from '../../Components';
 import {RADIUS, SIZE, SPACE} from '../../constant';
 import {
@@ -17,7 +22,6 @@ import {
   useToast,
 } from '../../hooks';
 import {saleEntered} from '../../redux/saleSlice';
-import {kindName} from '../Trip/kindName';
 import {ChangeDue} from './ChangeDue';
 import {StackedButton} from './StackedButton';
 import type {Journey} from './journey';
@@ -65,7 +69,7 @@ export const LastSale = ({journey}: {journey: Journey}): ReactNode => {
   const party = live.map(ticket =>
     t('ticketing.lastSale.line', {
       qty: ticket.qty,
-      kind: kindName(t, ticketKind(ticket)),
+      kind: t(getKindLabelKey(ticketKind(ticket))),
     }),
   );
 

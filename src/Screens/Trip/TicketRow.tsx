@@ -2,14 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Ticket} from '@farestub/core/model';
-import {ticketKind} from '@farestub/core/reports';
+import {getKindLabelKey, ticketKind} from '@farestub/core/reports';
 import {stageName} from '@farestub/core/stages';
 import {Badge, Row, Text, Touchable} from '../../Components';
 import {SPACE} from '../../constant';
 import type {Tone} from '../../constant';
 import {useFormat} from '../../hooks';
 import type {TripDetail} from '../../service/ledger/reader';
-import {kindName} from './kindName';
 import {FILTERS, MARKS} from './ticketSearch';
 import type {Mark} from './ticketSearch';
 
@@ -41,7 +40,7 @@ export const TicketRow = ({
           #{ticket.serial}
         </Text>
         <Text color={ink} numberOfLines={1} style={styles.fill}>
-          {ticket.qty} × {kindName(t, ticketKind(ticket))}
+          {ticket.qty} × {t(getKindLabelKey(ticketKind(ticket)))}
         </Text>
         <Text
           weight="extraBold"

@@ -2,14 +2,13 @@ import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Ticket} from '@farestub/core/model';
-import {ticketKind} from '@farestub/core/reports';
+import {getKindLabelKey, ticketKind} from '@farestub/core/reports';
 import {stageName} from '@farestub/core/stages';
 import {Banner, Button, Card, KeyValue, Row, Sheet} from '../../Components';
 import {useAction, useFormat, useServices, useToast} from '../../hooks';
 import type {TripDetail} from '../../service/ledger/reader';
 import {ReasonSheet} from './ReasonSheet';
 import type {Correction} from './ReasonSheet';
-import {kindName} from './kindName';
 
 interface Props extends Pick<TripDetail, 'trip' | 'stages'> {
   ticket: Ticket;
@@ -57,7 +56,7 @@ export const TicketSheet = ({
           )
         )}
         <Card
-          label={`${ticket.qty} × ${kindName(t, ticketKind(ticket))}`}
+          label={`${ticket.qty} × ${t(getKindLabelKey(ticketKind(ticket)))}`}
           amount={format.money(ticket.amount, trip.currency)}>
           <KeyValue
             label={t('ticketing.from')}

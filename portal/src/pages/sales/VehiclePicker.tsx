@@ -5,6 +5,7 @@ import {Select} from '@mantine/core';
 import {useState} from 'react';
 import type {ReactNode} from 'react';
 import {useRead} from '../../api';
+import {getClearButtonProps} from '../../components/clearButton';
 import {usePeriod} from '../../hooks';
 import {vehicleOf} from '../labels';
 
@@ -69,11 +70,7 @@ export const VehiclePicker = ({value, onChange}: Props): ReactNode => {
       onChange={option => onChange(option?.slice(OPTION_PREFIX.length) ?? null)}
       onSearchChange={setSearch}
       onDropdownOpen={() => setHasOpened(true)}
-      clearButtonProps={{
-        'aria-label': 'Show all vehicles',
-        'aria-hidden': false,
-        tabIndex: 0,
-      }}
+      clearButtonProps={getClearButtonProps('Show all vehicles')}
       nothingFoundMessage={
         failure?.message ??
         (data ? 'No such vehicle ran in this period' : 'Loading…')
