@@ -32,7 +32,7 @@ export const Text = ({
     style={[
       variants[variant],
       useInks()[color],
-      weight && {fontFamily: FONTS[weight]},
+      weight && weights[weight],
       align && styles[align],
       tabular && styles.tabular,
       style,
@@ -66,6 +66,12 @@ const variants = StyleSheet.create({
     textTransform: 'uppercase',
   },
 });
+
+const weights = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(FONTS).map(([weight, fontFamily]) => [weight, {fontFamily}]),
+  ),
+);
 
 const styles = StyleSheet.create({
   center: {textAlign: 'center'},

@@ -14,23 +14,25 @@ export interface Action<Args extends unknown[]> {
   isRunning(): boolean;
 }
 
-/** Work that a tap starts. A failure is told in a toast, unless `onError` shows it elsewhere. */
-export const useAction = <Args extends unknown[]>(
+type ErrorHandler = (message: string, error: unknown) => void;
+
+/** `useAction` without `busy`, so that starting `work` causes no render. */
+export const useStatelessAction = <Args extends unknown[]>(
   work: (...args: Args) => unknown,
-  onError?: (message: string, error: unknown) => void,
-): Action<Args> => {
+  onError?: ErrorHandler,
+  onBusyChange?: (busy: boolean) => void,
+): Omit<Action<Args>, 'busy'> => {
   const {t} = useTranslation();
   const toast = useToast();
   const haptics = useHaptics();
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
 
   const run = useLatest(async (...args: Args) => {
     if (running.current) {
       return;
     }
     running.current = true;
-    setBusy(true);
+    onBusyChange?.(true);
     try {
       await work(...args);
     } catch (error) {
@@ -46,9 +48,18 @@ export const useAction = <Args extends unknown[]>(
       }
     } finally {
       running.current = false;
-      setBusy(false);
+      onBusyChange?.(false);
     }
   });
 
-  return {run, busy, isRunning: useCallback(() => running.current, [])};
+  return {run, isRunning: useCallback(() => running.current, [])};
+};
+
+/** Work that a tap starts. A failure is told in a toast, unless `onError` shows it elsewhere. */
+export const useAction = <Args extends unknown[]>(
+  work: (...args: Args) => unknown,
+  onError?: ErrorHandler,
+): Action<Args> => {
+  const [busy, setBusy] = useState(false);
+  return {...useStatelessAction(work, onError, setBusy), busy};
 };

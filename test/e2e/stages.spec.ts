@@ -149,3 +149,14 @@ test('each destination is rendered once after the trip skips several stages', as
     .allTextContents();
   expect(tileTexts).toEqual([...new Set(tileTexts)]);
 });
+
+test('a scrolled destination list returns to the nearest stop at the next stage', async ({
+  phone,
+}) => {
+  await phone.setUp({routes: [testRoute({stages: lineOfStops(89)})]});
+  await destination(phone, 'School').hover();
+  await phone.page.mouse.wheel(0, 1000);
+  await expect(destination(phone, 'Stop 45')).toBeInViewport();
+  await nextStage(phone);
+  await expect(destination(phone, 'School')).toBeInViewport({ratio: 1});
+});

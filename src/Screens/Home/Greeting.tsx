@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,7 +21,7 @@ const initialsOf = (name: string): string => {
 };
 
 /** Who is signed in. It opens their account. */
-export const Greeting = ({hour}: {hour: number}): ReactNode => {
+export const Greeting = memo(({hour}: {hour: number}): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
   const staff = useAppSelector(selectStaff);
@@ -61,7 +61,7 @@ export const Greeting = ({hour}: {hour: number}): ReactNode => {
       />
     </>
   );
-};
+});
 
 const useStyles = themedStyles(colors => ({
   row: {

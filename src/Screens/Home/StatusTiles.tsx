@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row} from '../../Components';
@@ -31,7 +32,7 @@ const PRINTER_TONES: Partial<Record<PrinterStatus, Tone>> = {
   ready: 'success',
 };
 
-export const StatusTiles = (): ReactNode => (
+export const StatusTiles = memo((): ReactNode => (
   <>
     <Row equal>
       <PrinterTile />
@@ -42,7 +43,7 @@ export const StatusTiles = (): ReactNode => (
       <ConfigTile />
     </Row>
   </>
-);
+));
 
 const PrinterTile = (): ReactNode => {
   const {t} = useTranslation();

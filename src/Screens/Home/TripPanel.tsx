@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,7 +8,7 @@ import {SPACE} from '../../constant';
 import {useAppNavigation, useAppSelector} from '../../hooks';
 import {selectTrip} from '../../redux/ledgerSlice';
 
-export const TripPanel = (): ReactNode => {
+export const TripPanel = memo((): ReactNode => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const trip = useAppSelector(selectTrip);
@@ -35,7 +36,7 @@ export const TripPanel = (): ReactNode => {
       />
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   trip: {marginTop: -SPACE.tight, paddingLeft: SPACE.tight},

@@ -15,12 +15,15 @@ import {
   useHaptics,
   useLatest,
 } from '../../hooks';
+import {useListFromTop} from '../../hooks/useListFromTop';
 import {saleEntered} from '../../redux/saleSlice';
 import type {Journey, JourneyStop} from './journey';
 import {SHORT_LABEL_LENGTH} from './stopLabels';
 import {useBoardingOrder} from './useBoardingOrder';
 
 const HALF_GAP = 3;
+/** Less than FlashList's default, since a stage change renders every mounted tile. */
+const DRAW_DISTANCE = 120;
 const MAX_LABEL_LINES = 4;
 /** A longer fare would touch the stage number, which then takes its own line. */
 const MAX_INLINE_FARE_LENGTH = 10;
@@ -44,6 +47,7 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
     () => journey.stopsAfter(fromOrder),
     [journey, fromOrder],
   );
+  const listProps = useListFromTop<JourneyStop>(fromOrder);
   const {route, currency} = journey.tariff;
   const choose = useLatest((toOrder: number) => {
     haptics.play('tap');
@@ -56,13 +60,13 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
       aria-label={t('ticketing.destinations')}
       style={styles.grid}>
       <FlashList
-        // Remounting resets the scroll offset. It also avoids the duplicate
-        // cells that FlashList's recycler leaves when every index shifts.
-        key={fromOrder}
+        // Cells are keyed by index. With a `keyExtractor`, FlashList's recycler
+        // leaves duplicate cells when every index shifts.
+        {...listProps}
         data={stops}
         numColumns={3}
+        drawDistance={DRAW_DISTANCE}
         persistentScrollbar
-        keyExtractor={stop => String(stop.order)}
         ListEmptyComponent={
           <EmptyState icon="flag-checkered" title={t('ticketing.lastStage')} />
         }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,7 +19,7 @@ export const SaleEntry = ({journey}: {journey: Journey}): ReactNode => {
   const styles = useStyles();
   const {t} = useTranslation();
   const [typing, setTyping] = useState<PaidType | null>(null);
-  const types = offeredTypes(journey.tariff);
+  const types = useMemo(() => offeredTypes(journey.tariff), [journey.tariff]);
   return (
     <>
       <Row gap={0}>

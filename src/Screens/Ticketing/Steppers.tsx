@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -22,7 +23,7 @@ interface Props {
   onType(focused: PaidType): void;
 }
 
-export const Steppers = ({types, onType}: Props): ReactNode => (
+export const Steppers = memo(({types, onType}: Props): ReactNode => (
   <View style={styles.grid}>
     {types.map(
       type =>
@@ -36,7 +37,7 @@ export const Steppers = ({types, onType}: Props): ReactNode => (
     )}
     {hasSpareCell(types) && <Tools onType={onType} />}
   </View>
-);
+));
 
 const PaidStepper = ({
   type,

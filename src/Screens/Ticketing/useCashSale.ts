@@ -1,4 +1,4 @@
-import {useAction, useServices} from '../../hooks';
+import {useServices, useStatelessAction} from '../../hooks';
 import {saleEntered, saleIssued, selectQuote} from '../../redux/saleSlice';
 import type {Quote} from '../../redux/saleSlice';
 
@@ -8,7 +8,7 @@ const SLIP_HEAD_START_MS = 60;
 /** Sells the quote that is shown. A failure is told, and leaves the form as it is. */
 export const useCashSale = (shown: Quote): (() => void) => {
   const {selling, printing, store, ports} = useServices();
-  return useAction(async () => {
+  return useStatelessAction(async () => {
     // A tap can land between a change and its render.
     if (shown.status !== 'priced' || shown !== selectQuote(store.getState())) {
       return;
