@@ -2,20 +2,16 @@ import {useEffect, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import type {PeriodReport, TripReport} from '@farestub/core/reports';
 import {Loaded, Row, Screen, SegmentedTabs, Skeleton} from '../../Components';
 import {SPACE} from '../../constant';
 import {useAppNavigation, useServices} from '../../hooks';
+import type {Loader} from '../../hooks';
 import {ReportBody} from './ReportBody';
 import {PeriodStepper} from './parts/PeriodStepper';
 import {PrintButton} from './parts/PrintButton';
 import {useReport} from './parts/useReport';
+import {usePeriodReports} from './usePeriodReports';
 import {VIEWS, useReportChoice} from './useReportChoice';
-
-interface Shown {
-  live?: TripReport | null;
-  periods?: PeriodReport[];
-}
 
 export const Reports = (): ReactNode => {
   const {t} = useTranslation();
@@ -24,15 +20,13 @@ export const Reports = (): ReactNode => {
   const {view, day, today, setView, setDay, openDay} = useReportChoice();
   const [currencyCode, setCurrencyCode] = useState('');
   const scroller = useRef<ScrollView>(null);
-  const loader = useReport<Shown>(
-    async () =>
-      view === 'trip'
-        ? {live: reports.liveTrip()}
-        : {periods: await reports.period(view, day)},
-    [view, day],
-  );
+  const tripLoader = useReport(async () => reports.liveTrip(), []);
+  const periodLoaders = usePeriodReports(day);
+  const periodLoader = view === 'trip' ? null : periodLoaders[view];
+  const loader: Loader<unknown> = periodLoader ?? tripLoader;
 
-  const {live = null, periods = []} = loader.data ?? {};
+  const live = view === 'trip' ? tripLoader.data : null;
+  const periods = periodLoader?.data ?? [];
   const period =
     periods.find(({currency}) => currency.code === currencyCode) ?? periods[0];
   useEffect(() => {
@@ -83,7 +77,7 @@ export const Reports = (): ReactNode => {
         )
       }>
       <ScrollView ref={scroller} contentContainerStyle={styles.page}>
-        {view !== 'trip' && !live && (
+        {view !== 'trip' && (
           <PeriodStepper
             kind={view}
             day={day}
@@ -104,7 +98,9 @@ export const Reports = (): ReactNode => {
           />
         )}
         <Loaded loader={loader} skeleton={<Skeleton card={240} rows={1} />}>
-          {() => <ReportBody report={period ?? live} onOpenDay={openDay} />}
+          {() => (
+            <ReportBody report={period ?? live ?? null} onOpenDay={openDay} />
+          )}
         </Loaded>
       </ScrollView>
     </Screen>
