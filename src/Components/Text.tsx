@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactNode} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import type {TextProps as NativeTextProps, TextStyle} from 'react-native';
@@ -15,30 +16,32 @@ export interface TextProps extends NativeTextProps {
   'aria-live'?: 'polite' | 'assertive';
 }
 
-export const Text = ({
-  variant = 'body',
-  color = 'text',
-  weight,
-  align,
-  tabular,
-  style,
-  ...props
-}: TextProps): ReactNode => (
-  <NativeText
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
-    // Unlike View, the native Text ignores `aria-live`.
-    accessibilityLiveRegion={props['aria-live']}
-    {...props}
-    style={[
-      variants[variant],
-      useInks()[color],
-      weight && weights[weight],
-      align && styles[align],
-      tabular && styles.tabular,
-      style,
-      props.adjustsFontSizeToFit && styles.autoSized,
-    ]}
-  />
+export const Text = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    weight,
+    align,
+    tabular,
+    style,
+    ...props
+  }: TextProps): ReactNode => (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
+      {...props}
+      style={[
+        variants[variant],
+        useInks()[color],
+        weight && weights[weight],
+        align && styles[align],
+        tabular && styles.tabular,
+        style,
+        props.adjustsFontSizeToFit && styles.autoSized,
+      ]}
+    />
+  ),
 );
 
 const face = (
