@@ -69,13 +69,18 @@ export const verifyTripOnPhone = (device: Device, trip: TallyTrip) => {
 };
 
 export const verifyDayOnPhone = async (device: Device, day: string) => {
+  const expected = device.tally.totalsByDay.get(day);
   const [{totals}] = await device.requireSuccess(app =>
     app.reports.period('day', day),
   );
+  assertPhoneMatch(`report of ${day}`, aggregateVoids(totals), expected);
+  const [{byDay}] = await device.requireSuccess(app =>
+    app.reports.period('month', day),
+  );
   assertPhoneMatch(
-    `report of ${day}`,
-    aggregateVoids(totals),
-    device.tally.totalsByDay.get(day),
+    `sales of ${day} in the month report`,
+    byDay.find(row => row.day === day)?.sales,
+    expected?.sales,
   );
 };
 
