@@ -12,20 +12,25 @@ export type Loader<Data> = Outcome<Data> & {reload(): void};
 
 /**
  * Loads while the screen is in view: at first, when `deps` change, and on coming
- * back to it. The old data stays until the new arrives.
+ * back to it. The old data stays until the new arrives. While `preloaded` is
+ * defined, it is the data, and `load` is not called.
  */
 export const useLoader = <Data>(
   load: () => Promise<Data>,
   deps: DependencyList,
+  preloaded?: Data,
 ): Loader<Data> => {
   const navigation = useContext(NavigationContext);
   const refocusCount = useRefocusCount();
   const [outcome, setOutcome] = useState<Outcome<Data>>({status: 'loading'});
   const [attempt, setAttempt] = useState(0);
+  if (preloaded !== undefined && preloaded !== outcome.data) {
+    setOutcome({status: 'ready', data: preloaded});
+  }
 
   useEffect(() => {
     let isLatestRequest = true;
-    if (navigation?.isFocused() ?? true) {
+    if (preloaded === undefined && (navigation?.isFocused() ?? true)) {
       load().then(
         data => isLatestRequest && setOutcome({status: 'ready', data}),
         (error: unknown) =>
@@ -36,7 +41,7 @@ export const useLoader = <Data>(
       isLatestRequest = false;
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `deps` stand for `load`.
-  }, [refocusCount, attempt, ...deps]);
+  }, [refocusCount, attempt, preloaded, ...deps]);
 
   const reload = useCallback(() => {
     setOutcome(last => (last.status === 'failed' ? {status: 'loading'} : last));

@@ -106,6 +106,26 @@ test.describe('in a week that spans February and March', () => {
     await expect(phone.text('Today', {exact: true})).toBeVisible();
   });
 
+  test('a selected bar is reset to the highest when the tab changes', async ({
+    phone,
+  }) => {
+    await showReport(phone, 'Week');
+    const chart = phone.screen.getByRole('slider', {name: 'Sales by day'});
+    await chart.click();
+    await expect(chart).toHaveAttribute('aria-valuenow', '3');
+    await showReport(phone, 'Month');
+    await expect(chart).toHaveAttribute('aria-valuenow', '0');
+  });
+
+  test('a preloaded month includes a sale made after Reports opened', async ({
+    phone,
+  }) => {
+    await expectFigures(phone, ['Sales: ₱17.00']);
+    await sellDrafts(phone, [draftOf(1, 4)]);
+    await showReport(phone, 'Month');
+    await expectFigures(phone, ['Sales: ₱34.00']);
+  });
+
   test("an earlier month leads through its day and trip to the trip's tickets", async ({
     phone,
   }) => {

@@ -2,7 +2,8 @@ import moment from 'moment';
 
 export const DAY_MS = 86_400_000;
 
-export type PeriodKind = 'day' | 'week' | 'month';
+export const PERIOD_KINDS = ['day', 'week', 'month'] as const;
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 /** A run of calendar days, both ends included. */
 export interface Period {

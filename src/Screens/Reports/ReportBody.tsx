@@ -40,29 +40,31 @@ export const ReportBody = memo(({report, onOpenDay}: Props): ReactNode => {
   return (
     <>
       <SalesOverview report={report} onOpenDay={onOpenDay} />
-      {'trip' in report ? (
-        <TripDetails report={report}>
-          <ListRow
-            icon="clipboard-check-outline"
-            title={t('sheet.titles.check')}
-            onPress={() => navigate('CheckReport')}
-          />
-          <ListRow
-            icon="history"
-            title={t('reports.allTrips')}
-            onPress={openAllTrips}
-          />
-        </TripDetails>
-      ) : (
-        <BelowFold>
-          <TripRows report={report} />
-          <Figures
-            section={findSection(report.sheet, 'days')}
-            onOpen={onOpenDay}
-          />
-          <SalesBreakdown sortStagesBySales report={report} />
-        </BelowFold>
-      )}
+      <BelowFold>
+        {'trip' in report ? (
+          <TripDetails report={report}>
+            <ListRow
+              icon="clipboard-check-outline"
+              title={t('sheet.titles.check')}
+              onPress={() => navigate('CheckReport')}
+            />
+            <ListRow
+              icon="history"
+              title={t('reports.allTrips')}
+              onPress={openAllTrips}
+            />
+          </TripDetails>
+        ) : (
+          <>
+            <TripRows report={report} />
+            <Figures
+              section={findSection(report.sheet, 'days')}
+              onOpen={onOpenDay}
+            />
+            <SalesBreakdown sortStagesBySales report={report} />
+          </>
+        )}
+      </BelowFold>
     </>
   );
 });

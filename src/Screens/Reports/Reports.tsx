@@ -5,13 +5,11 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Loaded, Row, Screen, SegmentedTabs, Skeleton} from '../../Components';
 import {SPACE} from '../../constant';
 import {useAppNavigation, useServices} from '../../hooks';
-import type {Loader} from '../../hooks';
 import {ReportBody} from './ReportBody';
 import {PeriodStepper} from './parts/PeriodStepper';
 import {PrintButton} from './parts/PrintButton';
-import {useReport} from './parts/useReport';
-import {usePeriodReports} from './usePeriodReports';
 import {VIEWS, useReportChoice} from './useReportChoice';
+import {useSelectedReport} from './useSelectedReport';
 
 export const Reports = (): ReactNode => {
   const {t} = useTranslation();
@@ -20,13 +18,9 @@ export const Reports = (): ReactNode => {
   const {view, day, today, setView, setDay, openDay} = useReportChoice();
   const [currencyCode, setCurrencyCode] = useState('');
   const scroller = useRef<ScrollView>(null);
-  const tripLoader = useReport(async () => reports.liveTrip(), []);
-  const periodLoaders = usePeriodReports(day);
-  const periodLoader = view === 'trip' ? null : periodLoaders[view];
-  const loader: Loader<unknown> = periodLoader ?? tripLoader;
+  const loader = useSelectedReport({view, day, today});
 
-  const live = view === 'trip' ? tripLoader.data : null;
-  const periods = periodLoader?.data ?? [];
+  const {live = null, periods = []} = loader.data ?? {};
   const period =
     periods.find(({currency}) => currency.code === currencyCode) ?? periods[0];
   useEffect(() => {
@@ -98,9 +92,7 @@ export const Reports = (): ReactNode => {
           />
         )}
         <Loaded loader={loader} skeleton={<Skeleton card={240} rows={1} />}>
-          {() => (
-            <ReportBody report={period ?? live ?? null} onOpenDay={openDay} />
-          )}
+          {() => <ReportBody report={period ?? live} onOpenDay={openDay} />}
         </Loaded>
       </ScrollView>
     </Screen>

@@ -4,7 +4,6 @@ import {serialSpan} from '@farestub/core/reports';
 import type {TripReport} from '@farestub/core/reports';
 import {Divided, ListRow} from '../../Components';
 import {useAppNavigation} from '../../hooks';
-import {BelowFold} from './parts/BelowFold';
 import {Figures, RowCard, findSection} from './parts/Figures';
 import {SalesBreakdown} from './parts/Sales';
 
@@ -34,10 +33,9 @@ export const TripDetails = ({report, children}: Props): ReactNode => {
           {children}
         </Divided>
       </RowCard>
-      <BelowFold>
-        <SalesBreakdown report={report} />
-        <Figures section={findSection(sheet, 'facts')} />
-      </BelowFold>
+
+      <SalesBreakdown report={report} />
+      <Figures section={findSection(sheet, 'facts')} />
     </>
   );
 };

@@ -6,6 +6,7 @@ import type {ListRowProps} from '../../Components';
 import {useAppSelector, useServices} from '../../hooks';
 import type {ScreenProps} from '../../Navigations/types';
 import {TripDetails} from './TripDetails';
+import {BelowFold} from './parts/BelowFold';
 import {PrintButton} from './parts/PrintButton';
 import {SalesOverview} from './parts/SalesOverview';
 import {useReport} from './parts/useReport';
@@ -45,17 +46,19 @@ export const TripReport = ({
           return (
             <>
               <SalesOverview report={report} />
-              <TripDetails report={report}>
-                <ListRow
-                  {...SYNC_LOOKS[standing]}
-                  title={t(`reports.tripSync.${standing}`)}
-                  onPress={
-                    soldFor && soldFor === linkedTo
-                      ? () => navigation.navigate('SyncStatus')
-                      : undefined
-                  }
-                />
-              </TripDetails>
+              <BelowFold>
+                <TripDetails report={report}>
+                  <ListRow
+                    {...SYNC_LOOKS[standing]}
+                    title={t(`reports.tripSync.${standing}`)}
+                    onPress={
+                      soldFor && soldFor === linkedTo
+                        ? () => navigation.navigate('SyncStatus')
+                        : undefined
+                    }
+                  />
+                </TripDetails>
+              </BelowFold>
             </>
           );
         }}

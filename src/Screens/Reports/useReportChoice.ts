@@ -1,9 +1,10 @@
 import {useState} from 'react';
+import {PERIOD_KINDS} from '@farestub/core/time';
 import type {PeriodKind} from '@farestub/core/time';
 import {useAppSelector, useBackButton, useInView, useLatest} from '../../hooks';
 import {useLocalTime} from '../Home/useLocalTime';
 
-export const VIEWS = ['trip', 'day', 'week', 'month'] as const;
+export const VIEWS = ['trip', ...PERIOD_KINDS] as const;
 type View = 'trip' | PeriodKind;
 
 interface Chosen {
@@ -13,7 +14,7 @@ interface Chosen {
   from?: View;
 }
 
-interface ReportChoice {
+export interface ReportChoice {
   view: View;
   day: string;
   today: string;

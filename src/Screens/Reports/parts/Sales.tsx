@@ -1,11 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {
-  SalesReport,
-  ReportSheet,
-  SheetRow,
-  Tally,
-} from '@farestub/core/reports';
+import type {SalesReport, ReportSheet, Tally} from '@farestub/core/reports';
 import {Divided, Row, StatTile} from '../../../Components';
 import {useFormat} from '../../../hooks';
 import {FigureRow} from './FigureRow';
@@ -68,19 +63,20 @@ export const SalesBreakdown = ({
     1,
   );
   const stages = findSection(sheet, 'stages');
-  const getStageShare = ({id}: SheetRow): number =>
-    (byStage[Number(id)]?.amount ?? 0) / maxStageAmount;
-  const rows = [...(stages?.rows ?? [])];
+  const stageEntries = (stages?.rows ?? []).map((row, index) => ({
+    row,
+    share: (byStage[index]?.amount ?? 0) / maxStageAmount,
+  }));
   if (sortStagesBySales) {
-    rows.sort((a, b) => getStageShare(b) - getStageShare(a));
+    stageEntries.sort((a, b) => b.share - a.share);
   }
   return (
     <>
       {ofSales('payments', totals.byPayment)}
       {ofSales('types', totals.byType)}
       <Figures
-        section={stages && {...stages, rows}}
-        shares={rows.map(getStageShare)}
+        section={stages && {...stages, rows: stageEntries.map(({row}) => row)}}
+        shares={stageEntries.map(({share}) => share)}
       />
       {['expenses', 'exceptions', 'voids'].map(id => (
         <Figures key={id} section={findSection(sheet, id)} />

@@ -1,22 +1,15 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {Dimensions, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {GestureResponderEvent} from 'react-native';
-import {BarChart} from 'react-native-gifted-charts';
 import type {Currency} from '@farestub/core/model';
 import {Divider, Text} from '../../../Components';
 import {SPACE} from '../../../constant';
-import {useFormat, useTheme} from '../../../hooks';
+import {useFormat} from '../../../hooks';
+import {ChartPlot} from './ChartPlot';
 import {FigureRow} from './FigureRow';
 
-const HEIGHT = 84;
-const MAX_BAR_WIDTH = 28;
-/** The page's gutter, and the card's border and padding, on both sides. */
-const HORIZONTAL_INSET = 2 * (SPACE.gutter + 1 + SPACE.gutter);
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
-
-/** Replaces the empty `Text` that `BarChart` would mount under each bar. */
-const renderNoLabel = (): null => null;
 
 /** The texts are formatted only when they are visible, since formatting dates is slow under Hermes. */
 export interface Bar {
@@ -45,12 +38,8 @@ export const SalesChart = ({
   series: {id, label, bars, maxTickCount = 4},
   currency,
 }: Props): ReactNode => {
-  const {colors} = useTheme();
   const format = useFormat();
-  // With this estimate, the bars need not wait for `onLayout`.
-  const [width, setWidth] = useState(
-    () => Dimensions.get('window').width - HORIZONTAL_INSET,
-  );
+  const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState({seriesId: '', index: 0});
   const amounts = bars.map(({amount}) => amount);
   const highest = Math.max(...amounts);
@@ -65,7 +54,6 @@ export const SalesChart = ({
   }
 
   const column = width / bars.length;
-  const barWidth = Math.min(column * 0.66, MAX_BAR_WIDTH);
   const value = format.money(bar.amount, currency);
   const tickEach = bars.length <= maxTickCount;
   const pick = (barIndex: number): void =>
@@ -91,35 +79,12 @@ export const SalesChart = ({
         onResponderMove={follow}
         onResponderRelease={follow}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-        <View
-          aria-hidden
-          style={[styles.plot, {paddingLeft: (column - barWidth) / 2}]}>
-          {width > 0 && (
-            <BarChart
-              data={amounts.map((amount, at) => ({
-                value: amount,
-                frontColor: at === index ? colors.primary : colors.chartBar,
-                labelComponent: renderNoLabel,
-              }))}
-              width={width}
-              height={HEIGHT}
-              maxValue={highest}
-              barWidth={barWidth}
-              spacing={column - barWidth}
-              initialSpacing={0}
-              endSpacing={0}
-              barBorderTopLeftRadius={barWidth / 4}
-              barBorderTopRightRadius={barWidth / 4}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              yAxisExtraHeight={0}
-              xAxisThickness={0}
-              hideAxesAndRules
-              disablePress
-              disableScroll
-            />
-          )}
-        </View>
+        <ChartPlot
+          seriesId={id}
+          amounts={amounts}
+          selectedIndex={index}
+          width={width}
+        />
         <Divider />
         <View aria-hidden style={styles.ticks}>
           {bars.map(
@@ -148,7 +113,6 @@ export const SalesChart = ({
 
 const styles = StyleSheet.create({
   chart: {marginTop: SPACE.tight, marginBottom: -SPACE.gap},
-  plot: {height: HEIGHT, overflow: 'hidden', pointerEvents: 'none'},
   ticks: {
     flexDirection: 'row',
     justifyContent: 'space-between',

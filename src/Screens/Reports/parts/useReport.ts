@@ -7,8 +7,9 @@ import type {Loader} from '../../../hooks';
 export const useReport = <Data>(
   load: () => Promise<Data>,
   deps: DependencyList,
+  preloaded?: Data,
 ): Loader<Data> => {
   const {i18n} = useTranslation();
   const seq = useAppSelector(state => state.ledger.seq);
-  return useLoader(load, [seq, i18n.language, ...deps]);
+  return useLoader(load, [seq, i18n.language, ...deps], preloaded);
 };
