@@ -85,7 +85,12 @@ export const createPeriodReports = (
         .filter(addend => addend.day === day)
         .reduce((sum, {totals}) => addTally(sum, totals.sales), NO_TALLY),
     }));
-    const report = {...sumSales(currency, addends), period, trips, byDay};
+    const report = {
+      ...sumSales(currency, addends),
+      period,
+      trips: trips.filter(({trip}) => trip.currency.code === currency.code),
+      byDay,
+    };
     return {...report, sheet: periodSheet(report, wording)};
   });
 };

@@ -30,6 +30,11 @@ const runTrip = async (app, adults) => {
   return app.trips.end();
 };
 
+const switchToDollars = app => {
+  const settings = testSettings({currency: {code: 'USD', decimals: 2}});
+  return app.catalog.revise(() => ({fields: {settings}}));
+};
+
 describe('the check report', () => {
   test.each([
     ['forward', [1, 3, 4], 'Harbor'],
@@ -102,8 +107,7 @@ describe('period reports', () => {
       {currency: PESO, trips: []},
     ]);
     await runTrip(app, 1);
-    const settings = testSettings({currency: {code: 'USD', decimals: 2}});
-    await app.catalog.revise(() => ({fields: {settings}}));
+    await switchToDollars(app);
     await runTrip(app, 2);
     const reports = await app.reports.period('day', DAY);
     expect(reports.map(report => shownIn(report, 'summary').Sales)).toEqual([
@@ -116,11 +120,21 @@ describe('period reports', () => {
     ]);
   });
 
+  test("a day's report lists only the trips in its currency", async () => {
+    const {app} = await readyPhone({trip: null});
+    const pesoTrip = await runTrip(app, 1);
+    await switchToDollars(app);
+    const dollarTrip = await runTrip(app, 2);
+    expect(await app.reports.period('day', DAY)).toMatchObject([
+      {trips: [{trip: {id: pesoTrip.id}}]},
+      {trips: [{trip: {id: dollarTrip.id}}]},
+    ]);
+  });
+
   test('a month keeps currencies apart, in closed and open trips', async () => {
     const {app} = await readyPhone({trip: null});
     await runTrip(app, 1);
-    const settings = testSettings({currency: {code: 'USD', decimals: 2}});
-    await app.catalog.revise(() => ({fields: {settings}}));
+    await switchToDollars(app);
     await runTrip(app, 2);
     await app.trips.start(NEXT_TRIP);
     await app.selling.sellForCash(draftOf(1, 4));
