@@ -96,6 +96,19 @@ test('a coordinate pair entered as the latitude sets both coordinates', async ({
   expect(stages[0]).toMatchObject({lat: 19.4326, lng: -99.1332});
 });
 
+test('deleting the second half of a pasted pair keeps the longitude', async ({
+  phone,
+}) => {
+  await openRouteEditor(phone, 'Stages');
+  await phone.button('Stage 1: Terminal').click();
+  await phone.field('Latitude').fill('14.5995, 120.9842');
+  for (let count = 0; count < ', 120.9842'.length; count++) {
+    await phone.field('Latitude').press('Backspace');
+  }
+  await expect(phone.field('Latitude')).toHaveValue('14.5995');
+  await expect(phone.field('Longitude')).toHaveValue('120.9842');
+});
+
 test.describe('out-of-range stage values', () => {
   test.beforeEach(async ({phone}) => {
     await openRouteEditor(phone, 'Stages');

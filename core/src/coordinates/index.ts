@@ -2,10 +2,12 @@ import {parseDecimal} from '../money';
 
 export type Axis = 'lat' | 'lng';
 
-/** An unsigned number with one hemisphere letter before or after it. */
+const MAGNITUDE = '[^A-Z\\u2212\\u2013-]+';
+
+/** A non-negative number with one hemisphere letter before or after it. */
 const WITH_HEMISPHERE: Record<Axis, RegExp> = {
-  lat: /^(?:[NS]\s*[\d.,°]+|[\d.,°]+\s*[NS])$/i,
-  lng: /^(?:[EW]\s*[\d.,°]+|[\d.,°]+\s*[EW])$/i,
+  lat: new RegExp(`^(?:[NS]${MAGNITUDE}|${MAGNITUDE}[NS])$`, 'i'),
+  lng: new RegExp(`^(?:[EW]${MAGNITUDE}|${MAGNITUDE}[EW])$`, 'i'),
 };
 
 /** Reads decimal degrees: `-14.5995`, `14,5995° S`. Throws a `Refusal`, and does not check the range. */

@@ -18,7 +18,7 @@ interface Notation<Value> {
   read(text: string): Value;
   write(value: Value): string;
   showBound?(bound: number): string;
-  /** Called after the form has received the parsed value. */
+  /** Called after the form has the parsed value, unless the edit only deleted from the end. */
   onTextEntered?(text: string): void;
 }
 
@@ -53,6 +53,9 @@ const ParsedInput = <Values extends FieldValues, Output, Value>({
   // A value that the form was given since then replaces the text.
   const typed = Object.is(lastTyped?.value, field.value) ? lastTyped : null;
 
+  const currentText =
+    typed?.text ?? (field.value || field.value === 0 ? write(field.value) : '');
+
   const describe = ({issue, message}: IssueError): string | undefined => {
     if (typed?.problem) {
       return describeError(t, typed.problem);
@@ -64,16 +67,15 @@ const ParsedInput = <Values extends FieldValues, Output, Value>({
     <Input
       {...props}
       ref={field.ref}
-      value={
-        typed?.text ??
-        (field.value || field.value === 0 ? write(field.value) : '')
-      }
+      value={currentText}
       error={fieldState.error && describe(fieldState.error)}
       onChangeText={text => {
         const next = interpret(text, read);
         setTyped(next);
         field.onChange(next.value);
-        onTextEntered?.(text);
+        if (!currentText.startsWith(text)) {
+          onTextEntered?.(text);
+        }
       }}
       onBlur={event => {
         // Shows how the text was understood.
