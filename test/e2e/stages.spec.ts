@@ -160,3 +160,15 @@ test('a scrolled destination list returns to the nearest stop at the next stage'
   await nextStage(phone);
   await expect(destination(phone, 'School')).toBeInViewport({ratio: 1});
 });
+
+test('a press that spans a stage change selects no destination', async ({
+  phone,
+}) => {
+  await phone.setUp();
+  await destination(phone, 'School').hover();
+  await phone.page.mouse.down();
+  await phone.run(({services}) => services.trips.advanceTo(2));
+  await expect(currentStage(phone)).toContainText('Market');
+  await phone.page.mouse.up();
+  await expect(payCash(phone)).toBeDisabled();
+});

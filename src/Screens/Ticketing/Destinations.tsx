@@ -74,6 +74,8 @@ export const Destinations = ({journey}: {journey: Journey}): ReactNode => {
           const fare = adultFare(route, {fromOrder, toOrder: item.order});
           return (
             <Tile
+              // Remounting cancels a press that began before the stops shifted.
+              key={fromOrder}
               stop={item}
               fare={fare === null ? null : format.money(fare, currency)}
               onChoose={choose}
