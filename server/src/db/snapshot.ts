@@ -1,7 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {PgTransactionConfig} from 'drizzle-orm/pg-core';
 import type {Pool} from 'pg';
-import {together} from '../sync/pipeline';
+import {together} from './pipeline';
 import type {Database, Queryable} from './connect';
 
 type Read<Result> = (tx: Queryable) => Promise<Result>;

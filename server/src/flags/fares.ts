@@ -5,7 +5,7 @@ import {plainAmount} from '@farestub/core/money';
 import type {Queryable} from '../db/connect';
 import type {Mispricing} from '../sync/book';
 import type {ChangedBook, Merged} from '../sync/merge';
-import {together} from '../sync/pipeline';
+import {together} from '../db/pipeline';
 import type {Statements} from '../sync/statements';
 import type {NewFlag} from './store';
 import type {FindTariffs} from './tariffs';

@@ -1,6 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../db/connect';
-import {together} from '../sync/pipeline';
+import {together} from '../db/pipeline';
 import {tickets} from '../sync/schema';
 import type {Sender} from '../sync/types';
 import {flags} from './schema';

@@ -3,7 +3,7 @@ import type {RecordKind, RecordOf} from '@farestub/core/model';
 import {unpackBook} from './book';
 import type {TripBook} from './book';
 import type {DeviceState} from './device';
-import {together} from './pipeline';
+import {together} from '../db/pipeline';
 import {KINDS_BY_ID} from './statements';
 import type {KindById, Owned, SerialRun, Statements} from './statements';
 import type {Batch} from './types';

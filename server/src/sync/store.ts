@@ -11,7 +11,7 @@ import {lockAndRead} from './held';
 import type {Held} from './held';
 import {mergeBatch} from './merge';
 import type {Merged, Verdicts} from './merge';
-import {together} from './pipeline';
+import {together} from '../db/pipeline';
 import {runSyncTransaction} from './transaction';
 import type {Batch, PaymentRecords} from './types';
 import {writeMerged} from './write';

@@ -1,7 +1,7 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import type {PoolClient} from 'pg';
 import type {Database, Queryable} from '../db/connect';
-import {together} from './pipeline';
+import {together} from '../db/pipeline';
 import {prepareStatements} from './statements';
 import type {Statements} from './statements';
 

@@ -6,7 +6,7 @@ import {bySum, sumOf} from '../reports/sums';
 import {packBook} from './book';
 import type {ChangedBook, Merged} from './merge';
 import type {pings, tripBooks} from './schema';
-import {together} from './pipeline';
+import {together} from '../db/pipeline';
 import {KINDS_BY_ID} from './statements';
 import type {KindById, Owned, Statements} from './statements';
 
