@@ -18,7 +18,7 @@ interface Props {
 }
 
 /**
- * Renders the bars one frame after the rest of the report. `BarChart` mounts four
+ * Renders the bars in a commit after the rest of the report. `BarChart` mounts four
  * views for each bar, so a month's bars take longer than all of its figures.
  */
 export const ChartPlot = (props: Props): ReactNode => {

@@ -20,7 +20,7 @@ export interface Bar {
 }
 
 export interface SalesSeries {
-  /** A new `id` resets the selection to the highest bar. */
+  /** A selection applies only to its own series. Others select their highest bar. */
   id: string;
   label: string;
   bars: Bar[];
@@ -53,13 +53,13 @@ export const SalesChart = ({
     return null;
   }
 
-  const column = width / bars.length;
+  const columnWidth = width / bars.length;
   const value = format.money(bar.amount, currency);
   const tickEach = bars.length <= maxTickCount;
-  const pick = (barIndex: number): void =>
+  const selectBar = (barIndex: number): void =>
     setSelection({seriesId: id, index: Math.min(Math.max(barIndex, 0), last)});
-  const follow = ({nativeEvent}: GestureResponderEvent): void =>
-    pick(Math.floor(nativeEvent.locationX / column));
+  const selectTouchedBar = ({nativeEvent}: GestureResponderEvent): void =>
+    selectBar(Math.floor(nativeEvent.locationX / columnWidth));
 
   return (
     <View style={styles.chart}>
@@ -73,11 +73,11 @@ export const SalesChart = ({
         aria-valuetext={`${bar.getName()}: ${value}`}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({nativeEvent}) =>
-          pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          selectBar(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
         onStartShouldSetResponder={() => true}
-        onResponderMove={follow}
-        onResponderRelease={follow}
+        onResponderMove={selectTouchedBar}
+        onResponderRelease={selectTouchedBar}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
         <ChartPlot
           seriesId={id}
@@ -88,12 +88,12 @@ export const SalesChart = ({
         <Divider />
         <View aria-hidden style={styles.ticks}>
           {bars.map(
-            ({getTick}, at) =>
-              (tickEach || at === 0 || at === last) && (
+            ({getTick}, barIndex) =>
+              (tickEach || barIndex === 0 || barIndex === last) && (
                 <Text
-                  key={at}
+                  key={barIndex}
                   variant="small"
-                  color={tickEach && at === index ? 'text' : 'muted'}
+                  color={tickEach && barIndex === index ? 'text' : 'muted'}
                   align="center"
                   numberOfLines={1}
                   style={tickEach ? styles.tick : styles.end}>

@@ -39,7 +39,7 @@ export const useSalesSeries = (
   }
 
   const {kind, from} = report.period;
-  const id = `${kind}:${from}`;
+  const id = `${kind}:${from}:${report.currency.code}`;
   if (kind === 'day') {
     return {
       id,
