@@ -2,6 +2,7 @@ import {loadOf} from '@farestub/core/reports';
 import {readyPhone} from '../../test/support/phone';
 import {draftOf, testRoute} from '../../test/support/routes';
 import {acceptClock} from './ledger/clockWatch';
+import {settle} from '../../test/support/virtualClock';
 import {keys} from './ledger/layout';
 
 const DAY_MS = 86_400_000;
@@ -171,4 +172,15 @@ test('a pass used on one trip is accepted on the next', async () => {
   expect(
     await app.selling.sellForCash(draftOf(1, 2, {}, ['M1'])),
   ).toMatchObject([{serial: 2, payment: 'pass'}]);
+});
+
+test('the first sale after a launch reads nothing from storage', async () => {
+  const {phone} = await readyPhone({operatorId: 'acme'});
+  phone.setOnline(false);
+  phone.kill();
+  const app = await phone.launch();
+  await settle();
+  const getMany = jest.spyOn(phone.disk.storage, 'getMany');
+  await app.selling.sellForCash(draftOf(1, 4));
+  expect(getMany.mock.calls).toEqual([]);
 });

@@ -50,6 +50,9 @@ export const loadOpenTrip = async (
     tx.require(keys.record('trips', tripId)),
     tx.require(keys.book(tripId)),
     tx.require(keys.tariff(tripId)),
+    // Read into the writer's cache, so that the first sale does not wait for them.
+    tx.get(keys.record('itineraries', tripId)),
+    tx.get(keys.unsynced(tripId)),
   ]);
   return {trip, book, tariff};
 };
