@@ -20,8 +20,8 @@ export const createI18n = (language: string): I18n => {
     resources: Object.fromEntries(
       LANGUAGES.map(({code, translation}) => [code, {translation}]),
     ),
-    // There is one namespace, so `t` need not search each key for another.
-    nsSeparator: false,
+    // Unless this is explicit, `t` tests each key for being natural language.
+    keySeparator: '.',
     initAsync: false,
     interpolation: {escapeValue: false},
   });
