@@ -12,7 +12,7 @@ import type {DayBook, QueueEntry, TripBook} from './layout';
 import {enqueue} from './queues';
 import type {Transaction} from './transaction';
 
-export const NO_DAY: DayBook = {trips: [], cashUpIds: []};
+const NO_DAY: DayBook = {trips: [], cashUpIds: []};
 
 /** Tickets are found by serial and pings by count. Every other kind has a register. */
 export type RegisteredKind = Exclude<RecordKind, 'tickets' | 'pings'>;
@@ -38,6 +38,18 @@ export const saveDayBook = (
 ): void => {
   tx.put(keys.day(day), book, 'bulky');
   tx.put(keys.daySales(day), sumDaySales(day, book.trips), 'bulky');
+};
+
+/** Does nothing if the day already lists `cashUpId`. */
+export const addCashUpToDay = async (
+  tx: Transaction,
+  day: string,
+  cashUpId: string,
+): Promise<void> => {
+  const book = (await tx.get(keys.day(day))) ?? NO_DAY;
+  if (!book.cashUpIds.includes(cashUpId)) {
+    saveDayBook(tx, day, {...book, cashUpIds: [...book.cashUpIds, cashUpId]});
+  }
 };
 
 /** Puts a closed trip's present figures into its day. */

@@ -5,7 +5,7 @@ import {cashUpReport} from '@farestub/core/reports';
 import type {CashUpReport, Shift, Wording} from '@farestub/core/reports';
 import {keys} from '../ledger/layout';
 import type {Ledger} from '../ledger/ledger';
-import {NO_DAY, saveDayBook, saveRecord} from '../ledger/records';
+import {addCashUpToDay, saveRecord} from '../ledger/records';
 import {readDays} from './days';
 
 /** Trips sold for different operators never share a cash-up, so none learns of another's money. */
@@ -54,8 +54,7 @@ export const countCash = (
     // Its id is one of its trips', so it goes where that trip's records go.
     await saveRecord(tx, 'cashUps', count, id);
     if (!report.count) {
-      const book = (await tx.get(keys.day(day))) ?? NO_DAY;
-      saveDayBook(tx, day, {...book, cashUpIds: [...book.cashUpIds, id]});
+      await addCashUpToDay(tx, day, id);
     }
     return cashUpReport(report.trips, [count], wording);
   });

@@ -1,12 +1,7 @@
 import type {RecordOf, Stop, WalletAttempt} from '@farestub/core/model';
 import {NO_FIGURES, withExpense} from '@farestub/core/reports';
 import {keys} from '../../ledger/layout';
-import {
-  NO_DAY,
-  fileUnderDay,
-  saveDayBook,
-  updateBook,
-} from '../../ledger/records';
+import {addCashUpToDay, fileUnderDay, updateBook} from '../../ledger/records';
 import {parsePingIndex} from '../../ledger/trips';
 import type {EntryOf, TableKind} from '../backup/entries';
 import {resolveByRevision, resolveCashUp, resolveTrip} from './conflicts';
@@ -102,10 +97,7 @@ const MERGERS: {[Kind in TableKind]: RecordMerger<Kind>} = {
   async cashUps(context, cashUps) {
     const {tx} = context;
     for (const {id, day} of cashUps) {
-      const book = (await tx.get(keys.day(day))) ?? NO_DAY;
-      if (!book.cashUpIds.includes(id)) {
-        saveDayBook(tx, day, {...book, cashUpIds: [...book.cashUpIds, id]});
-      }
+      await addCashUpToDay(tx, day, id);
     }
     const changes = await upsertRecords(
       context,
